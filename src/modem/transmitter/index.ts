@@ -1,0 +1,2 @@
+export { GfskSignal } from './GfskSignal';
+export { synthesizeWaveform, type WaveformOptions } from './synthesizeWaveform';
