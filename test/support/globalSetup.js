@@ -1,0 +1,5 @@
+const { buildDecoderPage } = require('../../scripts/buildDecoderPage');
+
+module.exports = async () => {
+  buildDecoderPage();
+};
