@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { useColors } from '@hooks/useTheme';
+import { type Tone, TONE_COLORS } from '@theme/colors';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@theme/layout';
+
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import type { IconName } from './icons';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type BannerKind = 'info' | 'success' | 'warning' | 'error';
+
+const KIND_TONES: Record<BannerKind, Tone> = {
+  info: 'neutral',
+  success: 'accent',
+  warning: 'mention',
+  error: 'transmit',
+};
+
+export interface BannerProps {
+  readonly kind: BannerKind;
+  readonly title: string;
+  readonly message?: string;
+  /** Defaults to the icon of `kind`. */
+  readonly icon?: IconName;
+  readonly action?: { readonly label: string; onPress(): void };
+  readonly onDismiss?: () => void;
+  readonly style?: StyleProp<ViewStyle>;
+}
+
+export function Banner({
+  kind,
+  title,
+  message,
+  icon = kind,
+  action,
+  onDismiss,
+  style,
+}: BannerProps): ReactElement {
+  const colors = useColors();
+  const { foreground, tint } = TONE_COLORS[KIND_TONES[kind]];
+  return (
+    <View style={[styles.banner, { backgroundColor: colors[tint] }, style]}>
+      <Icon name={icon} color={foreground} />
+      <View accessible role="alert" aria-live="polite" style={styles.labels}>
+        <Text variant="control" isBold>
+          {title}
+        </Text>
+        {message ? (
+          <Text variant="caption" color="textSecondary">
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {action && (
+        <Touchable onPress={action.onPress} style={styles.action}>
+          <Text variant="control" color={foreground} isBold isCentered>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+      {onDismiss && (
+        <IconButton
+          icon="close"
+          label={`Dismiss: ${title}`}
+          color="textSecondary"
+          size={18}
+          onPress={onDismiss}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.xs,
+    borderRadius: RADIUS.card,
+  },
+  labels: {
+    flex: 1,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.xs,
+    paddingVertical: SPACING.sm,
+  },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: '30%',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.sm,
+  },
+});

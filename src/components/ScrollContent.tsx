@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
+
+import { GUTTER, MAX_CONTENT_WIDTH, SPACING } from '@theme/layout';
+
+/** The scrolling column of a form or settings page, with gutters and a maximum width. */
+export function ScrollContent({ contentContainerStyle, ...props }: ScrollViewProps): ReactElement {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      {...props}
+      contentContainerStyle={[styles.content, contentContainerStyle]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    gap: 20,
+    paddingHorizontal: GUTTER,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xl,
+  },
+});

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@theme/layout';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface StepperProps {
+  /** Names the quantity for screen readers: "Decrease <label>". */
+  readonly label: string;
+  readonly value: number;
+  readonly minimum: number;
+  readonly maximum: number;
+  readonly step?: number;
+  readonly formatValue?: (value: number) => string;
+  onChange(value: number): void;
+}
+
+export function Stepper({
+  label,
+  value,
+  minimum,
+  maximum,
+  step = 1,
+  formatValue = String,
+  onChange,
+}: StepperProps): ReactElement {
+  return (
+    <View style={styles.stepper}>
+      <IconButton
+        icon="minus"
+        label={`Decrease ${label}`}
+        color="textPrimary"
+        size={18}
+        isOutlined
+        disabled={value <= minimum}
+        onPress={() => onChange(Math.max(value - step, minimum))}
+      />
+      <Text isBold isTabular isCentered aria-live="polite" style={styles.value}>
+        {formatValue(value)}
+      </Text>
+      <IconButton
+        icon="add"
+        label={`Increase ${label}`}
+        color="textPrimary"
+        size={18}
+        isOutlined
+        disabled={value >= maximum}
+        onPress={() => onChange(Math.min(value + step, maximum))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  value: { minWidth: 60 },
+});
