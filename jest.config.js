@@ -24,7 +24,7 @@ const nodeOptions = {
   ...commonOptions,
   testEnvironment: 'node',
   transform: {
-    '\\.[jt]s$': [
+    '\\.m?[jt]s$': [
       'babel-jest',
       {
         configFile: false,
@@ -58,6 +58,7 @@ module.exports = {
       ...commonOptions,
       displayName: 'app',
       preset: '@react-native/jest-preset',
+      transform: { '\\.mjs$': 'babel-jest' },
       resolver: 'react-native-reanimated/jest/resolver',
       testMatch: ['<rootDir>/test/**/*.test.tsx'],
       globalSetup: '<rootDir>/test/support/globalSetup.js',
