@@ -2,7 +2,7 @@
 export interface LogEntryFields {
   readonly call: string;
   readonly grid: string | null;
-  /** ADIF band name in lower case, such as `20m`. */
+  /** ADIF band name in lower case, such as `20m`. Empty if an imported record had none. */
   readonly band: string;
   readonly freqMHz: number | null;
   /** `FT8`, `FT4` or any other ADIF mode. */
@@ -21,6 +21,8 @@ export interface LogEntryFields {
 export interface LogEntry extends LogEntryFields {
   readonly id: string;
   readonly qrzUploaded: boolean;
+  /** The id that the QRZ Logbook gave the entry, where it is known. */
+  readonly qrzLogId: string | null;
   readonly updatedAtMs: number;
   /** A deleted entry remains as a tombstone, so that sync can propagate the deletion. */
   readonly deleted: boolean;

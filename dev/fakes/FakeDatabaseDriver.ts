@@ -1,0 +1,62 @@
+import type { DatabaseAdapter } from '@nozbe/watermelondb';
+import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
+import logger from '@nozbe/watermelondb/utils/common/logger';
+
+import type { AdapterOptions, DatabaseDriver } from '@platform/DatabaseDriver';
+
+type WriteMethod = 'batch' | 'setLocal' | 'unsafeExecute';
+type WriteFunction = (...parameters: unknown[]) => void;
+
+const WRITE_METHODS: readonly WriteMethod[] = ['batch', 'setLocal', 'unsafeExecute'];
+
+/** LokiJS in memory. A second app that starts on the same instance finds the first one's data. */
+export class FakeDatabaseDriver implements DatabaseDriver {
+  /** While set, opening the database fails with it. */
+  openError: Error | null = null;
+  /** While set, writes fail with it, once `allowedWriteCount` more have succeeded. */
+  writeError: Error | null = null;
+  allowedWriteCount = 0;
+  /** While set, writes reach memory and `flush` rejects with it. */
+  flushError: Error | null = null;
+  private adapter: DatabaseAdapter | null = null;
+
+  createAdapter(options: AdapterOptions): DatabaseAdapter {
+    if (this.openError) {
+      options.onSetUpError(this.openError);
+    }
+    this.adapter ??= this.createMemoryAdapter(options);
+    return this.adapter;
+  }
+
+  async flush(): Promise<void> {
+    if (this.flushError) {
+      throw this.flushError;
+    }
+  }
+
+  private createMemoryAdapter(options: AdapterOptions): DatabaseAdapter {
+    logger.silence();
+    const adapter = new LokiJSAdapter({
+      ...options,
+      // In a browser LokiJS loads the IndexedDB database of this name, which is never saved.
+      dbName: 'faintwave-memory',
+      useWebWorker: false,
+      useIncrementalIndexedDB: true,
+      extraLokiOptions: { autosave: false },
+    });
+    WRITE_METHODS.forEach(method => this.interceptWrites(adapter, method));
+    return adapter;
+  }
+
+  private interceptWrites(adapter: DatabaseAdapter, method: WriteMethod): void {
+    const write = adapter[method].bind(adapter) as WriteFunction;
+    adapter[method] = (...parameters: unknown[]) => {
+      if (this.writeError && this.allowedWriteCount-- <= 0) {
+        const callback = parameters[parameters.length - 1] as (result: { error: Error }) => void;
+        callback({ error: this.writeError });
+        return;
+      }
+      write(...parameters);
+    };
+  }
+}

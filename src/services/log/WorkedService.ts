@@ -1,0 +1,89 @@
+import { createStore } from 'zustand/vanilla';
+
+import { findCountry } from '@core/country';
+import { type LogStatistics, LogTotals } from '@core/log/LogTotals';
+import type { LogChange } from '@database/LogRepository';
+import type { Clock } from '@platform/Clock';
+
+import type { Service } from '../Service';
+import type { LogDatabase } from './LogDatabase';
+import { TimeSlicer } from './TimeSlicer';
+
+export type WorkedMark = 'worked' | 'newCountry' | 'newGrid';
+
+export interface WorkedState {
+  /** null until the log has been read. A new object whenever a mark may have changed. */
+  readonly statistics: LogStatistics | null;
+}
+
+/** Knows which callsigns, countries and grids are in the log, on any band and mode. */
+export class WorkedService implements Service {
+  readonly store = createStore<WorkedState>(() => ({ statistics: null }));
+  private totals: LogTotals | null = null;
+
+  constructor(
+    private readonly database: LogDatabase,
+    private readonly clock: Clock,
+  ) {}
+
+  /** Returns at once; the totals load in the background. */
+  start(): void {
+    this.database.events.on('opened', this.loadTotals);
+    this.database.events.on('replaced', this.loadTotals);
+    this.database.events.on('changed', this.applyChange);
+    this.database.events.on('flushed', this.publishStatistics);
+    this.database.getRepository().catch(() => {
+      // The Log tab reports the failure. `opened` fires when a later attempt succeeds.
+    });
+  }
+
+  stop(): void {
+    this.database.events.off('opened', this.loadTotals);
+    this.database.events.off('replaced', this.loadTotals);
+    this.database.events.off('changed', this.applyChange);
+    this.database.events.off('flushed', this.publishStatistics);
+  }
+
+  /** Returns null for a station that is nothing new, and while the totals are loading. */
+  getMark(call: string, grid: string | null): WorkedMark | null {
+    if (!this.totals) {
+      return null;
+    }
+    if (this.totals.hasCall(call)) {
+      return 'worked';
+    }
+    const country = findCountry(call);
+    if (country && !this.totals.hasCountry(country.dxccCode)) {
+      return 'newCountry';
+    }
+    return this.totals.isNewGrid(grid) ? 'newGrid' : null;
+  }
+
+  /** Exclusive, so that each write is counted either by the scan or by `applyChange`. */
+  private readonly loadTotals = (): void => {
+    this.database
+      .runExclusive(async repository => {
+        const totals = new LogTotals();
+        const slicer = new TimeSlicer(this.clock);
+        await repository.scanSummaries(contacts => {
+          contacts.forEach(contact => totals.addContact(contact));
+          return slicer.yieldIfDue();
+        });
+        this.totals = totals;
+      })
+      .catch(() => {
+        // No marks are better than wrong ones.
+        this.totals = null;
+      })
+      .then(this.publishStatistics);
+  };
+
+  private readonly applyChange = ({ added, removed }: LogChange): void => {
+    removed.forEach(contact => this.totals?.removeContact(contact));
+    added.forEach(contact => this.totals?.addContact(contact));
+  };
+
+  private readonly publishStatistics = (): void => {
+    this.store.setState({ statistics: this.totals?.getStatistics() ?? null });
+  };
+}
