@@ -1,0 +1,6 @@
+<!-- Up to Android 11: the log and the settings. Keychain items cannot be decrypted on another device. -->
+<full-backup-content>
+    <include domain="root" path="faintwave.db" />
+    <include domain="root" path="faintwave.db-wal" />
+    <include domain="file" path="async-storage" />
+</full-backup-content>
