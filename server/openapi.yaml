@@ -16,7 +16,7 @@ paths:
       description: >-
         The reply is the same whether or not the address has an account; the owner of an
         existing account is mailed a notice without a code. Call it again to resend. An
-        address gets at most one mail per 30 seconds and five per hour, else 429.
+        address gets at most one mail per 30 seconds and ten per day, else 429.
       security: []
       requestBody:
         required: true
@@ -760,7 +760,7 @@ components:
         radioFreqHz:
           type: integer
           format: int64
-          description: Dial frequency plus audio offset, within an amateur band from 2200 m to 9 cm.
+          description: Dial frequency plus audio offset, within an amateur band from 2190 m to 9 cm.
         mode:
           type: string
           enum: [FT8, FT4]
