@@ -4,12 +4,16 @@ import type { ProfileService } from '../ProfileService';
 import type { ServiceGroup } from '../Service';
 import { LogbookService } from './LogbookService';
 import { LogDatabase } from './LogDatabase';
+import { LogExporter } from './LogExporter';
+import { LogTransferService } from './LogTransferService';
+import { RestoreService } from './RestoreService';
 import { WorkedService } from './WorkedService';
 
 export interface LogServices {
   readonly logDatabase: LogDatabase;
   readonly logbook: LogbookService;
   readonly worked: WorkedService;
+  readonly logTransfer: LogTransferService;
 }
 
 export interface LogDependencies {
@@ -21,14 +25,24 @@ export function createLogServices({
   platform,
   profile,
 }: LogDependencies): ServiceGroup<LogServices> {
-  const { clock, keyValueStore } = platform;
+  const { clock, fileStore, keyValueStore } = platform;
   const database = new LogDatabase(platform.databaseDriver);
   const logbook = new LogbookService({ database, clock, keyValueStore, profile });
   const worked = new WorkedService(database, clock);
+  const exporter = new LogExporter({ logbook, profile, fileStore, clock });
+  const restore = new RestoreService(database, profile);
+  const logTransfer = new LogTransferService({
+    database,
+    logbook,
+    exporter,
+    restore,
+    fileStore,
+    clock,
+  });
 
   return {
-    services: { logDatabase: database, logbook, worked },
-    // `worked` must subscribe before anything opens the database.
-    startOrder: [worked, logbook],
+    services: { logDatabase: database, logbook, worked, logTransfer },
+    // `restore` and `worked` subscribe before `worked` opens the database.
+    startOrder: [restore, worked, logbook, logTransfer],
   };
 }

@@ -1,0 +1,149 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { BackupSummary } from '@core/backup/BackupParser';
+import type { LogFilter } from '@core/log/filter';
+import { InvalidFileError } from '@core/log/InvalidFileError';
+import type { Clock } from '@platform/Clock';
+import type { FileStore, PickedFile } from '@platform/FileStore';
+import { getErrorMessage } from '@utils/errors';
+
+import type { Service } from '../Service';
+import { AdifImport, type ImportSummary } from './AdifImport';
+import { Job, JobCancelledError } from './Job';
+import type { LogbookService } from './LogbookService';
+import type { LogDatabase } from './LogDatabase';
+import type { LogExporter, WrittenFile } from './LogExporter';
+import type { RestoreService } from './RestoreService';
+
+export type TransferKind = 'import' | 'export' | 'backup' | 'validate' | 'restore';
+
+export type TransferState =
+  | { status: 'idle' }
+  | { status: 'running'; kind: TransferKind; percent: number }
+  | { status: 'imported'; summary: ImportSummary }
+  | { status: 'shared'; kind: 'export' | 'backup'; fileName: string; contactCount: number }
+  | { status: 'validated'; file: PickedFile; backup: BackupSummary; currentCount: number }
+  | { status: 'restored'; backup: BackupSummary }
+  | { status: 'failed'; kind: TransferKind; message: string; isInvalidFile: boolean };
+
+const IDLE: TransferState = { status: 'idle' };
+
+export interface LogTransferDependencies {
+  readonly database: LogDatabase;
+  readonly logbook: LogbookService;
+  readonly exporter: LogExporter;
+  readonly restore: RestoreService;
+  readonly fileStore: FileStore;
+  readonly clock: Clock;
+}
+
+/** Runs one import, export, backup or restore at a time. Results go to `store`; nothing rejects. */
+export class LogTransferService implements Service {
+  readonly store = createStore<TransferState>(() => IDLE);
+  private job: Job | null = null;
+
+  constructor(private readonly dependencies: LogTransferDependencies) {}
+
+  start(): void {}
+
+  stop(): void {
+    this.cancelJob();
+  }
+
+  importAdif(): Promise<void> {
+    const { database, logbook, fileStore, clock } = this.dependencies;
+    return this.runJob('import', async job => {
+      const file = await fileStore.pickFile();
+      if (!file) {
+        return IDLE;
+      }
+      job.reportProgress(0);
+      await logbook.retryUnsavedContacts();
+      const summary = await new AdifImport(database, clock, job).importFile(file);
+      return { status: 'imported', summary };
+    });
+  }
+
+  exportAdif(filter: LogFilter = {}): Promise<void> {
+    return this.shareFile('export', job => this.dependencies.exporter.writeAdif(filter, job));
+  }
+
+  createBackup(): Promise<void> {
+    return this.shareFile('backup', job => this.dependencies.exporter.writeBackup(job));
+  }
+
+  /** Picks and validates a backup. Nothing changes until `confirmRestore`. */
+  prepareRestore(): Promise<void> {
+    const { logbook, restore, fileStore } = this.dependencies;
+    return this.runJob('validate', async job => {
+      const file = await fileStore.pickFile();
+      if (!file) {
+        return IDLE;
+      }
+      job.reportProgress(0);
+      const backup = await restore.validateBackup(file, job);
+      return { status: 'validated', file, backup, currentCount: await logbook.countEntries() };
+    });
+  }
+
+  async confirmRestore(): Promise<void> {
+    const state = this.store.getState();
+    if (state.status !== 'validated') {
+      return;
+    }
+    await this.runJob('restore', async job => {
+      job.reportProgress(0);
+      const backup = await this.dependencies.restore.restoreBackup(state.file, job);
+      return { status: 'restored', backup };
+    });
+  }
+
+  cancelJob(): void {
+    this.job?.cancel();
+  }
+
+  /** Clears a result, or declines a validated restore. */
+  dismissResult(): void {
+    if (!this.job) {
+      this.store.setState(IDLE, true);
+    }
+  }
+
+  private shareFile(
+    kind: 'export' | 'backup',
+    writeFile: (job: Job) => Promise<WrittenFile>,
+  ): Promise<void> {
+    return this.runJob(kind, async job => {
+      job.reportProgress(0);
+      const { file, name, contactCount } = await writeFile(job);
+      return (await file.share()) ? { status: 'shared', kind, fileName: name, contactCount } : IDLE;
+    });
+  }
+
+  private async runJob(
+    kind: TransferKind,
+    work: (job: Job) => Promise<TransferState>,
+  ): Promise<void> {
+    if (this.job) {
+      return;
+    }
+    this.job = new Job(this.dependencies.clock, fraction => this.setProgress(kind, fraction));
+    const result = await work(this.job).catch((error): TransferState => {
+      if (error instanceof JobCancelledError) {
+        return IDLE;
+      }
+      const isInvalidFile = error instanceof InvalidFileError;
+      return { status: 'failed', kind, message: getErrorMessage(error), isInvalidFile };
+    });
+    this.job = null;
+    this.store.setState(result, true);
+  }
+
+  private setProgress(kind: TransferKind, fraction: number): void {
+    const percent = Math.floor(fraction * 100);
+    const state = this.store.getState();
+    if (state.status !== 'running' || state.percent !== percent) {
+      this.store.setState({ status: 'running', kind, percent }, true);
+    }
+  }
+}
