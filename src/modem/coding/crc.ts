@@ -10,7 +10,9 @@ export function computeCrc(bits: BitString): BitString {
   let remainder = 0;
   for (const bit of bits + '0'.repeat(PADDING_BITS + CRC_BITS)) {
     remainder = (remainder << 1) | Number(bit);
-    if (remainder >> CRC_BITS) remainder ^= POLYNOMIAL;
+    if (remainder >> CRC_BITS) {
+      remainder ^= POLYNOMIAL;
+    }
   }
   return formatBits(remainder, CRC_BITS);
 }

@@ -14,7 +14,9 @@ export function encodeCodeword(bits: BitString): BitString {
 function computeParityBit(generatorRow: BitString, block: BitString): number {
   let oneCount = 0;
   for (let index = 0; index < block.length; index++) {
-    if (generatorRow[index] === '1' && block[index] === '1') oneCount++;
+    if (generatorRow[index] === '1' && block[index] === '1') {
+      oneCount++;
+    }
   }
   return oneCount % 2;
 }

@@ -6,7 +6,9 @@ export const FT4_SCRAMBLING_VECTOR: BitString =
 
 /** Scrambles or descrambles 77 bits: the operation is its own inverse. FT8 is not scrambled. */
 export function applyScrambling(mode: Mode, bits: BitString): BitString {
-  if (mode === 'FT8') return bits;
+  if (mode === 'FT8') {
+    return bits;
+  }
   return Array.from(bits, (bit, index) => (bit === FT4_SCRAMBLING_VECTOR[index] ? '0' : '1')).join(
     '',
   );

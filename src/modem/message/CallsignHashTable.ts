@@ -26,11 +26,17 @@ export class CallsignHashTable {
 
   /** Makes `callsign` the most recent entry, evicting the oldest when `capacity` is exceeded. */
   addCallsign(callsign: string): void {
-    if (!isEncodableCallsign(callsign)) return;
+    if (!isEncodableCallsign(callsign)) {
+      return;
+    }
     const index = this.recentEntries.findIndex(entry => entry.callsign === callsign);
-    if (index >= 0) this.recentEntries.splice(index, 1);
+    if (index >= 0) {
+      this.recentEntries.splice(index, 1);
+    }
     this.recentEntries.unshift(createEntry(callsign));
-    if (this.recentEntries.length > this.capacity) this.recentEntries.pop();
+    if (this.recentEntries.length > this.capacity) {
+      this.recentEntries.pop();
+    }
   }
 
   /** Returns the added callsigns, oldest first: adding them in this order restores the table. */

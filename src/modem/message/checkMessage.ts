@@ -33,7 +33,9 @@ export type MessageCheck =
 export function checkMessage(text: string, options: PackOptions = {}): MessageCheck {
   const normalizedText = normalizeMessageText(text);
   const payload = packMessage(normalizedText, options);
-  if (payload === null) return { isValid: false, ...explainRefusal(normalizedText, options) };
+  if (payload === null) {
+    return { isValid: false, ...explainRefusal(normalizedText, options) };
+  }
 
   const hashTable = new CallsignHashTable();
   hashTable.setPreferredCallsigns(findBracketedCallsigns(normalizedText));
@@ -49,9 +51,12 @@ function findBracketedCallsigns(text: string): string[] {
 }
 
 function explainRefusal(text: string, options: PackOptions): MessageRefusal {
-  if (text === '') return { reason: 'empty' };
-  if (!options.asFreeText && findBracketedCallsigns(text).length > 0)
+  if (text === '') {
+    return { reason: 'empty' };
+  }
+  if (!options.asFreeText && findBracketedCallsigns(text).length > 0) {
     return { reason: 'unsupportedFormat' };
+  }
   const characters = findInvalidFreeTextCharacters(text);
   return characters.length > 0
     ? { reason: 'invalidCharacters', characters }

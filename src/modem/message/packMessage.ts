@@ -33,10 +33,14 @@ export function normalizeMessageText(text: string): string {
 /** Packs `text` as the first type whose grammar fits all of it; returns null if none does. */
 export function packMessage(text: string, options: PackOptions = {}): Payload | null {
   const normalizedText = normalizeMessageText(text);
-  if (options.asFreeText) return packFreeText(normalizedText);
+  if (options.asFreeText) {
+    return packFreeText(normalizedText);
+  }
   for (const packType of PACKERS) {
     const payload = packType(normalizedText);
-    if (payload !== null) return payload;
+    if (payload !== null) {
+      return payload;
+    }
   }
   return null;
 }

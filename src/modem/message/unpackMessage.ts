@@ -45,7 +45,9 @@ export function unpackMessage(
 ): UnpackedMessage | null {
   const type = readTypeName(payload);
   // FT4's all-zero codeword descrambles to the scrambling vector.
-  if (!isMessageType(type) || payload === FT4_SCRAMBLING_VECTOR) return null;
+  if (!isMessageType(type) || payload === FT4_SCRAMBLING_VECTOR) {
+    return null;
+  }
   const content = UNPACKERS[type](new BitReader(payload), hashTable, type);
   return content === null ? null : { ...content, type };
 }

@@ -1,5 +1,6 @@
 import { type Mode, MODE_PARAMETERS, type ModeParameters } from '../mode';
 import { computePhasePulse } from './gaussianPulse';
+import { computeRamp } from './ramp';
 
 /** Linear interpolation at this resolution keeps the phase error below 1e-5 cycles. */
 const PULSE_STEPS = 1024;
@@ -49,8 +50,7 @@ export class GfskSignal {
   /** Returns the amplitude, 0..1, for `timeSymbols` in 0..`symbolCount`. */
   getEnvelope(timeSymbols: number): number {
     const { symbolCount, rampSymbols } = this.parameters;
-    const rampFraction = Math.min(timeSymbols, symbolCount - timeSymbols) / rampSymbols;
-    return rampFraction >= 1 ? 1 : (1 - Math.cos(Math.PI * rampFraction)) / 2;
+    return computeRamp(Math.min(timeSymbols, symbolCount - timeSymbols) / rampSymbols);
   }
 }
 

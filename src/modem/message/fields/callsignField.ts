@@ -50,8 +50,12 @@ export function packCallsign(word: string): number | null {
 
 /** Returns null for a token, an unassigned value or a malformed callsign. */
 export function unpackCallsign(c28: number, hashTable: CallsignHashTable): string | null {
-  if (c28 < HASH_OFFSET) return null;
-  if (c28 < STANDARD_OFFSET) return hashTable.formatHash(c28 - HASH_OFFSET, 22);
+  if (c28 < HASH_OFFSET) {
+    return null;
+  }
+  if (c28 < STANDARD_OFFSET) {
+    return hashTable.formatHash(c28 - HASH_OFFSET, 22);
+  }
   const callsign = decodeMixedRadix(c28 - STANDARD_OFFSET, CALLSIGN_ALPHABETS)?.trim() ?? '';
   // A leading Q is accepted: some programs send the prefix 3X that way.
   return STANDARD_PATTERN.test(callsign) ? callsign : null;
@@ -59,17 +63,27 @@ export function unpackCallsign(c28: number, hashTable: CallsignHashTable): strin
 
 /** Packs `DE`, `QRZ`, `CQ` or `CQ` with a modifier; returns null for any other text. */
 export function packToken(text: string): number | null {
-  if (TOKENS.includes(text)) return TOKENS.indexOf(text);
+  if (TOKENS.includes(text)) {
+    return TOKENS.indexOf(text);
+  }
   const modifier = text.slice('CQ '.length);
-  if (/^CQ \d{3}$/.test(text)) return NUMERIC_CQ_OFFSET + Number(modifier);
-  if (!/^CQ [A-Z]{1,4}$/.test(text)) return null;
+  if (/^CQ \d{3}$/.test(text)) {
+    return NUMERIC_CQ_OFFSET + Number(modifier);
+  }
+  if (!/^CQ [A-Z]{1,4}$/.test(text)) {
+    return null;
+  }
   return LETTER_CQ_OFFSET + Number(encodeMixedRadix(modifier.padStart(4), MODIFIER_ALPHABETS));
 }
 
 /** Returns null for a callsign, an unassigned value or a modifier that contains a space. */
 export function unpackToken(c28: number): string | null {
-  if (c28 < NUMERIC_CQ_OFFSET) return TOKENS[c28];
-  if (c28 < LETTER_CQ_OFFSET) return `CQ ${String(c28 - NUMERIC_CQ_OFFSET).padStart(3, '0')}`;
+  if (c28 < NUMERIC_CQ_OFFSET) {
+    return TOKENS[c28];
+  }
+  if (c28 < LETTER_CQ_OFFSET) {
+    return `CQ ${String(c28 - NUMERIC_CQ_OFFSET).padStart(3, '0')}`;
+  }
   const modifier = decodeMixedRadix(c28 - LETTER_CQ_OFFSET, MODIFIER_ALPHABETS)?.trimStart() ?? '';
   return /^[A-Z]+$/.test(modifier) ? `CQ ${modifier}` : null;
 }

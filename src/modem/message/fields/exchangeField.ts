@@ -27,12 +27,16 @@ const REPORT_COUNT = 2 * MAX_REPORT_DB + 1;
 export function packExchange(text: string): ExchangeField | null {
   // Grids are tried first so that RR73 is sent as the grid square RR73, as WSJT-X sends it.
   const grid = packGrid4(text.replace(/^R /, ''));
-  if (grid !== null) return { hasRoger: text.startsWith('R '), g15: grid };
+  if (grid !== null) {
+    return { hasRoger: text.startsWith('R '), g15: grid };
+  }
   if (ACKNOWLEDGEMENTS.includes(text)) {
     return { hasRoger: false, g15: ACKNOWLEDGEMENT_OFFSET + ACKNOWLEDGEMENTS.indexOf(text) };
   }
   const reportDb = parseReport(text.replace(/^R/, ''));
-  if (reportDb === null || Math.abs(reportDb) > MAX_REPORT_DB) return null;
+  if (reportDb === null || Math.abs(reportDb) > MAX_REPORT_DB) {
+    return null;
+  }
   const wrappedDb = reportDb < MIN_UNWRAPPED_REPORT_DB ? reportDb + REPORT_COUNT : reportDb;
   return { hasRoger: text.startsWith('R'), g15: REPORT_OFFSET + wrappedDb };
 }
@@ -40,11 +44,16 @@ export function packExchange(text: string): ExchangeField | null {
 /** Returns '' if nothing follows the callsigns, and null for an unassigned value. */
 export function unpackExchange({ hasRoger, g15 }: ExchangeField): string | null {
   const grid = unpackGrid4(g15);
-  if (grid !== null) return hasRoger ? `R ${grid}` : grid;
+  if (grid !== null) {
+    return hasRoger ? `R ${grid}` : grid;
+  }
   const wrappedDb = g15 - REPORT_OFFSET;
-  if (wrappedDb < MIN_UNWRAPPED_REPORT_DB)
+  if (wrappedDb < MIN_UNWRAPPED_REPORT_DB) {
     return ACKNOWLEDGEMENTS[g15 - ACKNOWLEDGEMENT_OFFSET] ?? null;
-  if (wrappedDb >= MIN_UNWRAPPED_REPORT_DB + REPORT_COUNT) return null;
+  }
+  if (wrappedDb >= MIN_UNWRAPPED_REPORT_DB + REPORT_COUNT) {
+    return null;
+  }
   const report = formatReport(wrappedDb > MAX_REPORT_DB ? wrappedDb - REPORT_COUNT : wrappedDb);
   return hasRoger ? `R${report}` : report;
 }

@@ -13,14 +13,20 @@ const MAX_REPORT_DB = 32;
 /** Refuses a report that r5 cannot carry exactly: an odd one, or one outside -30..+32. */
 export function packDxpedition(text: string): Payload | null {
   const match = MESSAGE_PATTERN.exec(text);
-  if (!match) return null;
+  if (!match) {
+    return null;
+  }
   const [, firstWord, secondWord, senderWord, reportWord] = match;
   const first = packCallsign(firstWord);
   const second = packCallsign(secondWord);
   const senderHash = packHashedCallsign(senderWord, 10);
   const reportDb = parseReport(reportWord);
-  if (first === null || second === null || senderHash === null || reportDb === null) return null;
-  if (reportDb < MIN_REPORT_DB || reportDb > MAX_REPORT_DB || reportDb % 2 !== 0) return null;
+  if (first === null || second === null || senderHash === null || reportDb === null) {
+    return null;
+  }
+  if (reportDb < MIN_REPORT_DB || reportDb > MAX_REPORT_DB || reportDb % 2 !== 0) {
+    return null;
+  }
   return createPayload('0.1', [
     formatBits(first, 28),
     formatBits(second, 28),
@@ -35,7 +41,9 @@ export function unpackDxpedition(
 ): MessageContent | null {
   const first = unpackCallsign(reader.readNumber(28), hashTable);
   const second = unpackCallsign(reader.readNumber(28), hashTable);
-  if (first === null || second === null) return null;
+  if (first === null || second === null) {
+    return null;
+  }
   const sender = hashTable.formatHash(reader.readNumber(10), 10);
   const report = formatReport(MIN_REPORT_DB + 2 * reader.readNumber(5));
   return createContent([first, 'RR73;', second, sender, report], [first, second]);

@@ -11,14 +11,20 @@ const MAX_SERIAL_NUMBER = 2047;
 
 export function packEuVhfContest(text: string): Payload | null {
   const match = MESSAGE_PATTERN.exec(text);
-  if (!match) return null;
+  if (!match) {
+    return null;
+  }
   const [, addresseeWord, senderWord, roger, strength, serialDigits, gridWord] = match;
   const addresseeHash = packHashedCallsign(addresseeWord, 12);
   const senderHash = packHashedCallsign(senderWord, 22);
   const serialNumber = Number(serialDigits);
   const g25 = packGrid6(gridWord);
-  if (addresseeHash === null || senderHash === null || g25 === null) return null;
-  if (serialNumber < 1 || serialNumber > MAX_SERIAL_NUMBER) return null;
+  if (addresseeHash === null || senderHash === null || g25 === null) {
+    return null;
+  }
+  if (serialNumber < 1 || serialNumber > MAX_SERIAL_NUMBER) {
+    return null;
+  }
   return createPayload('5', [
     formatBits(addresseeHash, 12),
     formatBits(senderHash, 22),
@@ -39,7 +45,9 @@ export function unpackEuVhfContest(
   const strength = reader.readNumber(3) + MIN_STRENGTH;
   const serialNumber = reader.readNumber(11);
   const grid = unpackGrid6(reader.readNumber(25));
-  if (serialNumber === 0 || grid === null) return null;
+  if (serialNumber === 0 || grid === null) {
+    return null;
+  }
   const exchange = `5${strength}${String(serialNumber).padStart(4, '0')}`;
   return createContent([addressee, sender, roger, exchange, grid], []);
 }

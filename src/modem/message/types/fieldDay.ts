@@ -17,13 +17,19 @@ const TRANSMITTERS_PER_TYPE = 16;
 
 export function packFieldDay(text: string): Payload | null {
   const match = MESSAGE_PATTERN.exec(text);
-  if (!match) return null;
+  if (!match) {
+    return null;
+  }
   const [, addresseeWord, senderWord, roger, countDigits, classLetter, section] = match;
   const addressee = packCallsign(addresseeWord);
   const sender = packCallsign(senderWord);
   const transmitterCount = Number(countDigits);
-  if (addressee === null || sender === null || !ARRL_SECTIONS.includes(section)) return null;
-  if (transmitterCount > 2 * TRANSMITTERS_PER_TYPE) return null;
+  if (addressee === null || sender === null || !ARRL_SECTIONS.includes(section)) {
+    return null;
+  }
+  if (transmitterCount > 2 * TRANSMITTERS_PER_TYPE) {
+    return null;
+  }
   return createPayload(transmitterCount > TRANSMITTERS_PER_TYPE ? '0.4' : '0.3', [
     formatBits(addressee, 28),
     formatBits(sender, 28),
@@ -45,7 +51,9 @@ export function unpackFieldDay(
   const transmitterCount = reader.readNumber(4) + 1 + (type === '0.4' ? TRANSMITTERS_PER_TYPE : 0);
   const classLetter = CLASS_LETTERS[reader.readNumber(3)];
   const section = ARRL_SECTIONS[reader.readNumber(7) - 1];
-  if (addressee === null || sender === null || section === undefined) return null;
+  if (addressee === null || sender === null || section === undefined) {
+    return null;
+  }
   return createContent(
     [addressee, sender, roger, transmitterCount + classLetter, section],
     [addressee, sender],

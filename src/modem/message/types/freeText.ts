@@ -12,8 +12,12 @@ export function findInvalidFreeTextCharacters(text: string): string[] {
 }
 
 export function packFreeText(text: string): Payload | null {
-  if (text === '' || text.length > MAX_FREE_TEXT_LENGTH) return null;
-  if (findInvalidFreeTextCharacters(text).length > 0) return null;
+  if (text === '' || text.length > MAX_FREE_TEXT_LENGTH) {
+    return null;
+  }
+  if (findInvalidFreeTextCharacters(text).length > 0) {
+    return null;
+  }
   const f71 = encodeMixedRadix(text.padStart(MAX_FREE_TEXT_LENGTH), ALPHABETS);
   return createPayload('0.0', [formatBits(f71, 71)]);
 }

@@ -19,7 +19,9 @@ const ALPHABETS = repeatAlphabet(A38, 11);
 
 export function packNonstandard(text: string): Payload | null {
   const fields = parseFields(text);
-  if (fields === null) return null;
+  if (fields === null) {
+    return null;
+  }
   return createPayload('4', [
     formatBits(fields.hash, 12),
     formatBits(encodeMixedRadix(fields.callsign.padStart(ALPHABETS.length), ALPHABETS), 58),
@@ -39,8 +41,12 @@ export function unpackNonstandard(
   const isHashSecond = reader.readFlag();
   const acknowledgement = ACKNOWLEDGEMENTS[reader.readNumber(2)];
   const isCq = reader.readFlag();
-  if (!isEncodableCallsign(callsign)) return null;
-  if (isCq) return createContent(['CQ', callsign], [callsign]);
+  if (!isEncodableCallsign(callsign)) {
+    return null;
+  }
+  if (isCq) {
+    return createContent(['CQ', callsign], [callsign]);
+  }
   const hashed = hashTable.formatHash(hash, 12);
   const pair = isHashSecond ? [callsign, hashed] : [hashed, callsign];
   return createContent([...pair, acknowledgement], [callsign]);
@@ -48,10 +54,14 @@ export function unpackNonstandard(
 
 function parseFields(text: string): Fields | null {
   const match = MESSAGE_PATTERN.exec(text);
-  if (!match) return null;
+  if (!match) {
+    return null;
+  }
   const [, first, second, acknowledgement = ''] = match;
   if (first === 'CQ') {
-    if (acknowledgement !== '' || !isPlausibleCallsign(second)) return null;
+    if (acknowledgement !== '' || !isPlausibleCallsign(second)) {
+      return null;
+    }
     return {
       hash: hashCallsign(second, 12),
       callsign: second,
@@ -63,7 +73,9 @@ function parseFields(text: string): Fields | null {
   const isHashSecond = second.startsWith('<');
   const [callsign, hashedWord] = isHashSecond ? [first, second] : [second, first];
   const hash = packHashedCallsign(hashedWord, 12);
-  if (hash === null || !isEncodableCallsign(callsign)) return null;
+  if (hash === null || !isEncodableCallsign(callsign)) {
+    return null;
+  }
   return { hash, callsign, isHashSecond, acknowledgement, isCq: false };
 }
 

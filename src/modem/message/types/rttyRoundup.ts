@@ -12,12 +12,16 @@ const FIRST_REGION_CODE = 8001;
 
 export function packRttyRoundup(text: string): Payload | null {
   const match = MESSAGE_PATTERN.exec(text);
-  if (!match) return null;
+  if (!match) {
+    return null;
+  }
   const [, thanks, addresseeWord, senderWord, roger, strength, exchangeWord] = match;
   const addressee = packCallsign(addresseeWord);
   const sender = packCallsign(senderWord);
   const s13 = packSerialOrRegion(exchangeWord);
-  if (addressee === null || sender === null || s13 === null) return null;
+  if (addressee === null || sender === null || s13 === null) {
+    return null;
+  }
   return createPayload('3', [
     formatBits(thanks !== undefined, 1),
     formatBits(addressee, 28),
@@ -38,7 +42,9 @@ export function unpackRttyRoundup(
   const roger = reader.readFlag() ? 'R' : '';
   const report = `5${reader.readNumber(3) + MIN_STRENGTH}9`;
   const exchange = unpackSerialOrRegion(reader.readNumber(13));
-  if (addressee === null || sender === null || exchange === null) return null;
+  if (addressee === null || sender === null || exchange === null) {
+    return null;
+  }
   return createContent([thanks, addressee, sender, roger, report, exchange], [addressee, sender]);
 }
 
@@ -47,12 +53,15 @@ function isSerialNumber(value: number): boolean {
 }
 
 function packSerialOrRegion(word: string): number | null {
-  if (STATES_AND_PROVINCES.includes(word))
+  if (STATES_AND_PROVINCES.includes(word)) {
     return FIRST_REGION_CODE + STATES_AND_PROVINCES.indexOf(word);
+  }
   return /^\d{4}$/.test(word) && isSerialNumber(Number(word)) ? Number(word) : null;
 }
 
 function unpackSerialOrRegion(s13: number): string | null {
-  if (isSerialNumber(s13)) return String(s13).padStart(4, '0');
+  if (isSerialNumber(s13)) {
+    return String(s13).padStart(4, '0');
+  }
   return STATES_AND_PROVINCES[s13 - FIRST_REGION_CODE] ?? null;
 }

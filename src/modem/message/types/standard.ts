@@ -26,14 +26,20 @@ const MESSAGE_PATTERN = /^(CQ (?:\d{3}|[A-Z]{1,4})|\S+) (\S+) ?(.*)$/;
 
 export function packStandard(text: string): Payload | null {
   const match = MESSAGE_PATTERN.exec(text);
-  if (!match) return null;
+  if (!match) {
+    return null;
+  }
   const [, addresseeText, senderText, exchangeText] = match;
   const type = addresseeText.endsWith('/P') || senderText.endsWith('/P') ? '2' : '1';
   const addressee = packAddressee(addresseeText, getSuffix(type));
   const sender = packSuffixedCallsign(senderText, getSuffix(type));
   const exchange = packExchange(exchangeText);
-  if (addressee === null || sender === null || exchange === null) return null;
-  if (isCqToken(addresseeText) && !isValidCq(senderText, exchange)) return null;
+  if (addressee === null || sender === null || exchange === null) {
+    return null;
+  }
+  if (isCqToken(addresseeText) && !isValidCq(senderText, exchange)) {
+    return null;
+  }
   return createPayload(type, [
     addressee,
     sender,
@@ -57,8 +63,12 @@ export function unpackStandard(
   const addressee = token ?? unpackSuffixedCallsign(addresseeField, addresseeSuffix, hashTable);
   const sender = unpackSuffixedCallsign(senderField, senderSuffix, hashTable);
   const exchangeText = unpackExchange(exchange);
-  if (addressee === null || sender === null || exchangeText === null) return null;
-  if (isCqToken(addressee) && !isValidCq(sender, exchange)) return null;
+  if (addressee === null || sender === null || exchangeText === null) {
+    return null;
+  }
+  if (isCqToken(addressee) && !isValidCq(sender, exchange)) {
+    return null;
+  }
   return createContent(
     [addressee, sender, exchangeText],
     token === null ? [addressee, sender] : [sender],

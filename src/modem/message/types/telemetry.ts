@@ -6,7 +6,9 @@ import { createContent, createPayload, type MessageContent } from '../messageTyp
 const TELEMETRY_PATTERN = /^[0-7]?[0-9A-F]{1,17}$/;
 
 export function packTelemetry(text: string): Payload | null {
-  if (!TELEMETRY_PATTERN.test(text)) return null;
+  if (!TELEMETRY_PATTERN.test(text)) {
+    return null;
+  }
   return createPayload('0.5', [formatBits(BigInt(`0x${text}`), 71)]);
 }
 
