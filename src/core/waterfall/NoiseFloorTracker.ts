@@ -4,10 +4,21 @@ import { getBinIndex, LEVEL_COUNT, LEVELS_PER_DB } from './spectrumScale';
 const FIRST_BIN_INDEX = getBinIndex(300);
 const END_BIN_INDEX = getBinIndex(2700);
 /** Low enough to fall between the signals of a crowded band. */
-const FLOOR_QUANTILE = 0.3;
+const FLOOR_QUANTILE = 0.2;
+/** Bins this far below the passband quantile are outside a narrow filter, and are not counted. */
+const STOPBAND_DEPTH = 30 * LEVELS_PER_DB;
+const PASSBAND_QUANTILE = 0.7;
 const SMOOTHING_FACTOR = 0.3;
 /** A larger change is a gain step, such as the end of a transmission, and is applied at once. */
 const MAX_SMOOTHED_CHANGE = 3 * LEVELS_PER_DB;
+
+function findQuantile(histogram: Uint16Array, quantile: number): number {
+  let remainingCount = quantile * histogram.reduce((sum, count) => sum + count, 0);
+  return histogram.findIndex(count => {
+    remainingCount -= count;
+    return remainingCount <= 0;
+  });
+}
 
 /** Follows the noise floor of successive spectrum rows. */
 export class NoiseFloorTracker {
@@ -37,10 +48,7 @@ export class NoiseFloorTracker {
     for (let index = FIRST_BIN_INDEX; index < END_BIN_INDEX; index++) {
       histogram[bins[index]]++;
     }
-    let remainingCount = FLOOR_QUANTILE * (END_BIN_INDEX - FIRST_BIN_INDEX);
-    return histogram.findIndex(count => {
-      remainingCount -= count;
-      return remainingCount <= 0;
-    });
+    const stopbandEnd = findQuantile(histogram, PASSBAND_QUANTILE) - STOPBAND_DEPTH;
+    return findQuantile(histogram.fill(0, 0, Math.max(stopbandEnd, 0)), FLOOR_QUANTILE);
   }
 }

@@ -29,11 +29,11 @@ const SEARCH_END_HZ = 2700;
 const SEARCH_STEP_HZ = 10;
 /** Margins to the neighbouring signals, in order of preference. */
 const GUARD_WIDTHS_HZ = [25, 10, 0];
-/** Mean level of a bin that holds only noise: exponential power above its 30th percentile. */
-const NOISE_MEAN_LEVEL = 3.3 * LEVELS_PER_DB;
+/** Mean level of a bin that holds only noise, measured with white noise. */
+const NOISE_MEAN_LEVEL = 3.5 * LEVELS_PER_DB;
 const MAX_CLEAR_LEVEL = NOISE_MEAN_LEVEL + 2 * LEVELS_PER_DB;
 /** A bin that never reaches this mean level is outside the radio's filter. */
-const MIN_PASSBAND_LEVEL = NOISE_MEAN_LEVEL / 4;
+const MIN_PASSBAND_LEVEL = NOISE_MEAN_LEVEL / 8;
 const DECODE_COST = 2 * LEVELS_PER_DB;
 const STOPBAND_COST = 1000;
 

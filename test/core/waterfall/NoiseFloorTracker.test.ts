@@ -24,6 +24,15 @@ test('keeps signals above the floor when half of the band is occupied', () => {
   expect(measureSignalDb(new NoiseFloorTracker(), { signalFreqsHz })).toBeGreaterThan(19);
 });
 
+test('measures the floor inside a filter that passes half of the band', () => {
+  const bins = createSpectrumRow(seedrandom('floor'), { signalFreqsHz: [1000] });
+  bins.fill(10, 0, getBinIndex(900)).fill(10, getBinIndex(2100));
+
+  const levels = new NoiseFloorTracker().convertToLevels(bins);
+
+  expect(levels[getBinIndex(1020)] / LEVELS_PER_DB).toBeLessThan(30);
+});
+
 test('follows a gain step in the first row after it', () => {
   const tracker = new NoiseFloorTracker();
   const expectedDb = measureSignalDb(tracker, { noiseDbfs: -100 });
