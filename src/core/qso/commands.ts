@@ -2,7 +2,7 @@ import type { Decode } from '@appTypes/Decode';
 import type { Qso, QsoState } from '@appTypes/Qso';
 
 import { findExchange } from '../message/parseMessage';
-import { getOppositeParity } from '../slot';
+import { getOppositeParity, type Parity } from '../slot';
 import {
   applyPartnerDecode,
   createQso,
@@ -14,6 +14,7 @@ import {
 } from './contact';
 import {
   findRecentQso,
+  IDLE_SEQUENCER,
   isRecent,
   type SequencerContext,
   type SequencerState,
@@ -86,10 +87,15 @@ export function startContact(
   return { ...setCurrentQso(state, heardQso), callers: [] };
 }
 
+/** False without a partner, and for a partner that was heard on another band or mode. */
+export function canSelectStep(qso: Qso | null): boolean {
+  return qso !== null && qso.lastHeardSlotMs !== null;
+}
+
 /** Jumps to a step with the current or last partner. Report sends an R-report after a report. */
 export function selectStep(state: SequencerState, step: ComposerStep): SequencerState {
   const { qso } = state;
-  if (!qso?.partnerCall) {
+  if (!qso || !canSelectStep(qso)) {
     return state;
   }
   const states: Record<ComposerStep, QsoState> = {
@@ -121,6 +127,19 @@ export function cancelAll(state: SequencerState): SequencerState {
     qso: endedQso?.partnerCall ? endedQso : null,
     isCqRun: false,
   };
+}
+
+/** Cancels, and makes sure that no contact continues on another band, mode or callsign. */
+export function forgetContacts(state: SequencerState): SequencerState {
+  const { qso } = cancelAll(state);
+  return { ...IDLE_SEQUENCER, qso: qso && { ...qso, lastHeardSlotMs: null } };
+}
+
+export function followCqParity(state: SequencerState, cqParity: Parity): SequencerState {
+  const { qso } = state;
+  return qso?.state === 'CallingCQ' && qso.myParity !== cqParity
+    ? { ...state, qso: { ...qso, myParity: cqParity } }
+    : state;
 }
 
 export function dropOneTimeMessages(state: SequencerState): SequencerState {

@@ -95,3 +95,9 @@ export function replaceQso(state: SequencerState, qso: Qso): SequencerState {
 export function isActive(state: SequencerState): boolean {
   return isInProgress(state.qso) || state.isCqRun;
 }
+
+/** Returns the contacts that became due for the log in the transition from `previous`. */
+export function findNewlyConfirmedQsos(state: SequencerState, previous: SequencerState): Qso[] {
+  const loggedIds = listQsos(previous).flatMap(qso => (qso.isConfirmed ? [qso.id] : []));
+  return listQsos(state).filter(qso => qso.isConfirmed && !loggedIds.includes(qso.id));
+}
