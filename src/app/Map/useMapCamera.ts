@@ -1,0 +1,39 @@
+import { useMemo, useState } from 'react';
+
+import type { Coordinates } from '@core/grid';
+import { createHomeCamera, fitCamera, isInView, type Padding, zoomCamera } from '@core/map/camera';
+import type { MapCamera, Size } from '@core/map/types';
+
+/** The layer chips above, and the station card or the summary and buttons below. */
+const PADDING: Padding = { top: 80, bottom: 220, horizontal: 28 };
+
+export interface MapCameraControls {
+  setCamera(camera: MapCamera): void;
+  showHome(): void;
+  showPositions(positions: readonly Coordinates[]): void;
+  /** Shows the path from home to `position`, unless `position` is in view already. */
+  revealPosition(position: Coordinates): void;
+  zoomBy(scale: number): void;
+}
+
+export function useMapCamera(home: Coordinates, size: Size): [MapCamera, MapCameraControls] {
+  const [chosenCamera, setChosenCamera] = useState<MapCamera | null>(null);
+  const homeCamera = useMemo(() => createHomeCamera(home, size), [home, size]);
+
+  const controls = useMemo<MapCameraControls>(
+    () => ({
+      setCamera: setChosenCamera,
+      showHome: () => setChosenCamera(null),
+      showPositions: positions => setChosenCamera(fitCamera(positions, size, PADDING)),
+      revealPosition: position =>
+        setChosenCamera(current =>
+          isInView(current ?? homeCamera, position, size, PADDING)
+            ? current
+            : fitCamera([home, position], size, PADDING),
+        ),
+      zoomBy: scale => setChosenCamera(current => zoomCamera(current ?? homeCamera, scale, size)),
+    }),
+    [home, homeCamera, size],
+  );
+  return [chosenCamera ?? homeCamera, controls];
+}
