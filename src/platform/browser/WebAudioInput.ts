@@ -40,6 +40,10 @@ export class WebAudioInput implements AudioInput {
         return;
       }
       capture.abort();
+      // The browser gives this error no message.
+      if (error instanceof Error && error.name === 'OverconstrainedError') {
+        throw new Error(`deviceId must name a connected input, received ${options.deviceId}`);
+      }
       throw error;
     }
   }
