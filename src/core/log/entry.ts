@@ -29,7 +29,7 @@ export const logEntrySchema = z.object({
 }) satisfies z.ZodType<LogEntry>;
 
 export function createLogEntry(id: string, fields: LogEntryFields, nowMs: number): LogEntry {
-  return { ...fields, id, qrzUploaded: false, qrzLogId: null, updatedAtMs: nowMs, deleted: false };
+  return { qrzUploaded: false, ...fields, id, qrzLogId: null, updatedAtMs: nowMs, deleted: false };
 }
 
 /** Returns the ADIF fields that mark a contact as made from the park `parkReference`. */

@@ -6,6 +6,7 @@ import { formatBand, formatUtcTime } from '@utils/format';
 import { convertFromAdifMode } from '../adif/modes';
 import { findBandByMHz } from '../band';
 import { normalizeCallsign } from '../callsign';
+import { findStandardDialHz } from '../dialFrequency';
 import { isValidGrid, normalizeGrid } from '../grid';
 import { profileSchema, type StationProfile } from '../profile';
 import { createParkFields } from './entry';
@@ -87,6 +88,16 @@ function checkFrequency({ freqMHz, band }: EntryFormValues): string | null {
 /** Returns the band that contains the typed frequency, or null. */
 export function findBandOfText(freqText: string): string | null {
   return findBandByMHz(parseFreqMHz(freqText.trim()) ?? 0)?.name ?? null;
+}
+
+/** Keeps a frequency that is in `band`. Otherwise returns the mode's standard one, or none. */
+export function getFrequencyForBand(values: EntryFormValues, band: string): string {
+  if (findBandOfText(values.freqMHz) === band) {
+    return values.freqMHz;
+  }
+  const mode = values.mode.trim().toUpperCase();
+  const dialHz = mode === 'FT8' || mode === 'FT4' ? findStandardDialHz(band, mode) : null;
+  return dialHz ? String(dialHz / 1e6) : '';
 }
 
 /**

@@ -117,7 +117,7 @@ export class LogbookService implements Service {
   }
 
   /** Stores the editor's fields under `id`, as a new entry or over an existing one. */
-  saveEntry(id: string, fields: LogEntryFields): Promise<void> {
+  saveEntry(id: string, fields: LogEntryFields & { qrzUploaded?: boolean }): Promise<void> {
     return this.database.runExclusive(async repository => {
       const [stored] = await repository.findEntries([id]);
       const entry = stored

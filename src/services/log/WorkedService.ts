@@ -14,11 +14,13 @@ export type WorkedMark = 'worked' | 'newCountry' | 'newGrid';
 export interface WorkedState {
   /** null until the log has been read. A new object whenever a mark may have changed. */
   readonly statistics: LogStatistics | null;
+  /** True while the log cannot be read. */
+  readonly hasFailed: boolean;
 }
 
 /** Knows which callsigns, countries and grids are in the log, on any band and mode. */
 export class WorkedService implements Service {
-  readonly store = createStore<WorkedState>(() => ({ statistics: null }));
+  readonly store = createStore<WorkedState>(() => ({ statistics: null, hasFailed: false }));
   private totals: LogTotals | null = null;
 
   constructor(
@@ -32,9 +34,8 @@ export class WorkedService implements Service {
     this.database.events.on('replaced', this.loadTotals);
     this.database.events.on('changed', this.applyChange);
     this.database.events.on('flushed', this.publishStatistics);
-    this.database.getRepository().catch(() => {
-      // The Log tab reports the failure. `opened` fires when a later attempt succeeds.
-    });
+    // After a failure, `opened` fires when another caller's attempt succeeds.
+    this.database.getRepository().catch(this.discardTotals);
   }
 
   stop(): void {
@@ -71,11 +72,12 @@ export class WorkedService implements Service {
         });
         this.totals = totals;
       })
-      .catch(() => {
-        // No marks are better than wrong ones.
-        this.totals = null;
-      })
-      .then(this.publishStatistics);
+      .then(this.publishStatistics, this.discardTotals);
+  };
+
+  private readonly discardTotals = (): void => {
+    this.totals = null;
+    this.store.setState({ statistics: null, hasFailed: true });
   };
 
   private readonly applyChange = ({ added, removed }: LogChange): void => {
@@ -84,6 +86,8 @@ export class WorkedService implements Service {
   };
 
   private readonly publishStatistics = (): void => {
-    this.store.setState({ statistics: this.totals?.getStatistics() ?? null });
+    if (this.totals) {
+      this.store.setState({ statistics: this.totals.getStatistics(), hasFailed: false });
+    }
   };
 }
