@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '@components/Screen';
+import { StationHeader } from '@components/StationHeader';
+
+import { WaterfallPanel } from './WaterfallPanel';
+
+export { WaterfallPanel };
+
+export function WaterfallScreen(): ReactElement {
+  return (
+    <Screen>
+      <StationHeader />
+      <WaterfallPanel />
+    </Screen>
+  );
+}
