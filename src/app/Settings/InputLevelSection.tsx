@@ -1,0 +1,89 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Section } from '@components/Section';
+import { Text } from '@components/Text';
+import { useServices } from '@hooks/useServices';
+import { createThemedStyles, useColors } from '@hooks/useTheme';
+import { SPACING } from '@theme/layout';
+import { formatSigned } from '@utils/format';
+
+const MIN_LEVEL_DBFS = -90;
+const SEGMENT_COUNT = 30;
+const SEGMENT_LEVELS_DBFS = Array.from(
+  { length: SEGMENT_COUNT },
+  (_, index) => MIN_LEVEL_DBFS * (1 - index / SEGMENT_COUNT),
+);
+
+const ASSESSMENTS = {
+  stopped: { title: 'Not receiving', color: 'textSecondary', text: 'The input is not running.' },
+  good: { title: 'Level is good', color: 'accent', text: 'Band noise should light about half.' },
+  silence: {
+    title: 'Too quiet',
+    color: 'mention',
+    text: 'Check the cable and the input, then turn up the radio’s audio.',
+  },
+  clipping: {
+    title: 'Too loud',
+    color: 'transmit',
+    text: 'The input is clipping. Turn down the radio’s audio or USB output level.',
+  },
+} as const;
+
+export function InputLevelSection(): ReactElement {
+  const styles = useStyles();
+  const { levelStore } = useServices().audio;
+  const isFocused = useIsFocused();
+  // The page stays mounted behind other tabs, where it must not render six times a second.
+  const levelDbfs = useStore(levelStore, ({ rmsDbfs }) =>
+    isFocused && rmsDbfs !== null ? Math.round(rmsDbfs) : null,
+  );
+  const advice = useStore(levelStore, state => state.advice);
+  const assessment = levelDbfs === null ? 'stopped' : (advice ?? 'good');
+  const { title, color, text } = ASSESSMENTS[assessment];
+  const litStyle = { backgroundColor: useColors()[color] };
+
+  return (
+    <Section>
+      <View accessible style={styles.content}>
+        <View style={styles.header}>
+          <Text isBold color={color}>
+            {title}
+          </Text>
+          {levelDbfs !== null && (
+            <Text variant="control" color="textSecondary" isTabular>
+              {formatSigned(levelDbfs)} dBFS
+            </Text>
+          )}
+        </View>
+        <View style={styles.meter}>
+          {SEGMENT_LEVELS_DBFS.map(segmentDbfs => (
+            <View
+              key={segmentDbfs}
+              style={[styles.segment, levelDbfs !== null && levelDbfs > segmentDbfs && litStyle]}
+            />
+          ))}
+        </View>
+        <Text variant="caption" color="textSecondary">
+          {text}
+        </Text>
+      </View>
+    </Section>
+  );
+}
+
+const useStyles = createThemedStyles(colors =>
+  StyleSheet.create({
+    content: { gap: SPACING.sm, padding: SPACING.md },
+    header: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'baseline',
+      justifyContent: 'space-between',
+    },
+    meter: { flexDirection: 'row', gap: 3 },
+    segment: { flex: 1, height: 18, borderRadius: 2, backgroundColor: colors.surfaceElevated },
+  }),
+);

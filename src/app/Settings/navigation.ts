@@ -1,0 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+
+export type SettingsParamList = {
+  SettingsList: undefined;
+  Identity: undefined;
+  Park: undefined;
+  Audio: undefined;
+  ConnectRadio: undefined;
+  TxSafety: undefined;
+  CallingCq: undefined;
+  Clock: undefined;
+  TimeServer: undefined;
+  About: undefined;
+  Licenses: undefined;
+  License: { name: string };
+};
+
+export function useSettingsNavigation(): NativeStackNavigationProp<SettingsParamList> {
+  return useNavigation<NativeStackNavigationProp<SettingsParamList>>();
+}
