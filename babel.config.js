@@ -3,7 +3,7 @@ const { pathAliases } = require('./scripts/pathAliases');
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
-    ['module-resolver', { alias: pathAliases }],
+    ['module-resolver', { alias: pathAliases, loglevel: 'silent' }],
     // zod uses `export * as`, which the React Native preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
     // Must be the last plugin.

@@ -30,7 +30,7 @@ const nodeOptions = {
         configFile: false,
         presets: ['@babel/preset-typescript'],
         plugins: [
-          ['module-resolver', { alias: pathAliases }],
+          ['module-resolver', { alias: pathAliases, loglevel: 'silent' }],
           '@babel/plugin-transform-export-namespace-from',
           '@babel/plugin-transform-modules-commonjs',
         ],

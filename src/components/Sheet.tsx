@@ -8,6 +8,7 @@ import { GUTTER, RADIUS, SPACING } from '@theme/layout';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { TransmitBar } from './TransmitBar';
 
 interface SheetProps {
   readonly isVisible: boolean;
@@ -52,6 +53,7 @@ export function Sheet({ isVisible, title, children, onClose }: SheetProps): Reac
           <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
             {children}
           </ScrollView>
+          <TransmitBar />
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@theme/layout';
+import { MAX_BAR_FONT_SCALE } from '@theme/typography';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -13,6 +14,8 @@ interface StepperProps {
   readonly minimum: number;
   readonly maximum: number;
   readonly step?: number;
+  /** Shown under the value. */
+  readonly caption?: string;
   readonly formatValue?: (value: number) => string;
   onChange(value: number): void;
 }
@@ -23,6 +26,7 @@ export function Stepper({
   minimum,
   maximum,
   step = 1,
+  caption,
   formatValue = String,
   onChange,
 }: StepperProps): ReactElement {
@@ -37,9 +41,27 @@ export function Stepper({
         disabled={value <= minimum}
         onPress={() => onChange(Math.max(value - step, minimum))}
       />
-      <Text isBold isTabular isCentered aria-live="polite" style={styles.value}>
-        {formatValue(value)}
-      </Text>
+      <View style={styles.value}>
+        <Text
+          isBold
+          isTabular
+          isCentered
+          aria-live="polite"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
+          {formatValue(value)}
+        </Text>
+        {caption ? (
+          <Text
+            variant="caption"
+            color="textSecondary"
+            isCentered
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
+            {caption}
+          </Text>
+        ) : null}
+      </View>
       <IconButton
         icon="add"
         label={`Increase ${label}`}

@@ -2,7 +2,7 @@ import { type ComponentRef, type ReactElement, type ReactNode, type Ref, useStat
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { createThemedStyles, useColors } from '@hooks/useTheme';
-import { RADIUS, SPACING } from '@theme/layout';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@theme/layout';
 import { MAX_FONT_SCALE, MONO_FONT, TEXT_VARIANTS } from '@theme/typography';
 
 import { Icon } from './Icon';
@@ -18,6 +18,8 @@ export interface TextFieldProps extends TextInputProps {
   /** Shows a check mark. */
   readonly isValid?: boolean;
   readonly isMono?: boolean;
+  /** For a field among the buttons of a Card. */
+  readonly isOnCard?: boolean;
   readonly leading?: ReactNode;
   readonly trailing?: ReactNode;
   readonly ref?: Ref<ComponentRef<typeof TextInput>>;
@@ -31,6 +33,7 @@ export function TextField({
   error,
   isValid = false,
   isMono = false,
+  isOnCard = false,
   leading,
   trailing,
   style,
@@ -50,7 +53,14 @@ export function TextField({
           {label}
         </Text>
       )}
-      <View style={[styles.box, isFocused && styles.focused, error ? styles.invalid : null]}>
+      <View
+        style={[
+          styles.box,
+          isOnCard && styles.onCard,
+          isFocused && styles.focused,
+          error ? styles.invalid : null,
+        ]}
+      >
         {leading ? <View style={styles.leading}>{leading}</View> : null}
         <TextInput
           aria-label={label}
@@ -95,6 +105,7 @@ const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
     field: { gap: 6 },
     box: {
+      minHeight: 48,
       flexDirection: 'row',
       alignItems: 'center',
       borderRadius: RADIUS.card,
@@ -102,12 +113,17 @@ const useStyles = createThemedStyles(colors =>
       borderColor: colors.border,
       backgroundColor: colors.surface,
     },
+    onCard: {
+      minHeight: MIN_TOUCH_SIZE,
+      borderRadius: RADIUS.button,
+      backgroundColor: colors.background,
+    },
     focused: { borderColor: colors.accent },
     invalid: { borderColor: colors.transmit },
     input: {
       flex: 1,
       minWidth: 0,
-      minHeight: 46,
+      alignSelf: 'stretch',
       paddingHorizontal: SPACING.md,
       paddingVertical: SPACING.sm,
       color: colors.textPrimary,

@@ -10,6 +10,7 @@ export const ICONS = {
   chart: ['chart.bar.fill', 'chart-bar'],
   check: ['checkmark', 'check'],
   chevronDown: ['chevron.down', 'chevron-down'],
+  chevronLeft: ['chevron.left', 'chevron-left'],
   chevronRight: ['chevron.right', 'chevron-right'],
   chevronUp: ['chevron.up', 'chevron-up'],
   clock: ['clock', 'clock-outline'],

@@ -27,6 +27,19 @@ export const gridSchema = z
   .min(1, { error: 'Enter your grid.', abort: true })
   .refine(isValidGrid, 'Use two letters A–R and two digits, like JO22 or JO22ki.');
 
+const dialFreqHzSchema = z
+  .number()
+  .int()
+  .refine(freqHz => findBandName(freqHz) !== null, 'Use a frequency inside an amateur band.');
+
+/** Converts typed MHz, with a decimal point or comma, to a dial frequency in Hz. */
+export const dialMHzSchema = z
+  .string()
+  .trim()
+  .regex(/^\d{1,6}([.,]\d+)?$/, 'Enter a frequency in MHz, like 14.090.')
+  .transform(text => Math.round(Number(text.replace(',', '.')) * 1e6))
+  .pipe(dialFreqHzSchema);
+
 /** Device ids can change on reconnection, so the name is stored too. */
 const audioDeviceSchema = z.object({ id: z.string(), name: z.string() });
 
@@ -36,10 +49,7 @@ export const profileSchema = z.object({
   callsign: z.literal('').or(callsignSchema),
   grid: z.literal('').or(gridSchema),
   defaultMode: z.enum(['FT8', 'FT4']),
-  dialFreqHz: z
-    .number()
-    .int()
-    .refine(freqHz => findBandName(freqHz) !== null, 'Use a frequency inside an amateur band.'),
+  dialFreqHz: dialFreqHzSchema,
   /** False until the operator has said which frequency the radio is tuned to. */
   isDialConfirmed: z.boolean(),
   txFreqHz: createRangeSchema(MIN_TX_FREQ_HZ, MAX_TX_FREQ_HZ),

@@ -19,7 +19,11 @@ export function createServices(platform: Platform): Services {
   const profile = new ProfileService(platform.keyValueStore);
   const log = createLogServices({ platform, profile });
   const station = createStationServices({ platform, profile, log: log.services });
-  const waterfall = new WaterfallService({ profile, station: station.services });
+  const waterfall = new WaterfallService({
+    clock: platform.clock,
+    profile,
+    station: station.services,
+  });
   const community = createCommunityServices({ platform, profile, station: station.services });
   const startOrder: Service[] = [
     ...log.startOrder,

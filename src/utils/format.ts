@@ -42,3 +42,11 @@ export function formatBand(band: string): string {
 export function formatMHz(freqHz: number): string {
   return (freqHz / 1e6).toFixed(6).replace(/0{1,3}$/, '');
 }
+
+/** `4:32` */
+export function formatCountdown(durationMs: number): string {
+  const seconds = Math.max(Math.ceil(durationMs / 1000), 0);
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
+export const PARITY_LABELS = { even: 'Even', odd: 'Odd' } as const;

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '@theme/layout';
+
+import { LoggedBanner } from './LoggedBanner';
+import { ResumePrompt } from './ResumePrompt';
+import { TransmitNoticeBanner } from './TransmitNoticeBanner';
+
+/** What the operator must see on any screen. They sit at the bottom, so no decode row moves. */
+export function StationNotices(): ReactElement {
+  return (
+    <>
+      <LoggedBanner style={styles.notice} />
+      <TransmitNoticeBanner style={styles.notice} />
+      <ResumePrompt style={styles.notice} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: SPACING.sm, marginVertical: SPACING.xs },
+});

@@ -1,0 +1,45 @@
+import { useCallback, useState } from 'react';
+import type { NativeScrollEvent, NativeSyntheticEvent, ViewProps } from 'react-native';
+
+/** A list that is scrolled less than this far counts as being at its top. */
+const TOP_TOLERANCE = 8;
+
+interface RowFreeze<Value> {
+  /** `value` as it was when the freeze began, or `value` itself outside a freeze. */
+  readonly displayed: Value;
+  readonly isScrolled: boolean;
+  /** For a view around the list. */
+  readonly touchHandlers: ViewProps;
+  onScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void;
+  /** Ends a freeze that scrolling began. */
+  resetScroll(): void;
+}
+
+/** Holds a list's content still while a finger is on the list or it is scrolled back. */
+export function useRowFreeze<Value>(value: Value): RowFreeze<Value> {
+  const [isTouched, setIsTouched] = useState(false);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const [frozenValue, setFrozenValue] = useState(value);
+  const isFrozen = isTouched || isScrolled;
+  if (!isFrozen && frozenValue !== value) {
+    setFrozenValue(value);
+  }
+
+  const resetScroll = useCallback(() => setIsScrolled(false), []);
+  const beginTouch = (): void => setIsTouched(true);
+  const endTouch = (): void => setIsTouched(false);
+  return {
+    displayed: isFrozen ? frozenValue : value,
+    isScrolled,
+    touchHandlers: {
+      onTouchStart: beginTouch,
+      onTouchEnd: endTouch,
+      onTouchCancel: endTouch,
+      onPointerDown: beginTouch,
+      onPointerUp: endTouch,
+      onPointerLeave: endTouch,
+    },
+    onScroll: event => setIsScrolled(event.nativeEvent.contentOffset.y > TOP_TOLERANCE),
+    resetScroll,
+  };
+}

@@ -1,0 +1,4 @@
+export type StationStackParamList = {
+  Decodes: undefined;
+  History: undefined;
+};
