@@ -1,0 +1,55 @@
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { createThemedStyles } from '@hooks/useTheme';
+import { SPACING } from '@theme/layout';
+
+import type { DevControls } from '../panel/DevControls';
+import { DevPanel } from '../panel/DevPanel';
+
+/** Shows the app in a frame of phone size, beside the dev panel. */
+export function PhoneFrame({ appUrl }: { readonly appUrl: string }): ReactElement {
+  const styles = useStyles();
+  const frameRef = useRef<HTMLIFrameElement>(null);
+  const [devControls, setDevControls] = useState<DevControls>();
+
+  useEffect(() => {
+    const frame = frameRef.current;
+    const readControls = (): void => setDevControls(frame?.contentWindow?.devControls);
+    frame?.addEventListener('load', readControls);
+    return () => frame?.removeEventListener('load', readControls);
+  }, []);
+
+  return (
+    <View style={styles.page}>
+      <View style={styles.phone}>
+        <iframe ref={frameRef} title="Faintwave" src={appUrl} style={FRAME_STYLE} />
+      </View>
+      <View style={styles.panel}>{devControls && <DevPanel devControls={devControls} />}</View>
+    </View>
+  );
+}
+
+const FRAME_STYLE = { flex: 1, border: 0 };
+
+const useStyles = createThemedStyles(colors =>
+  StyleSheet.create({
+    page: {
+      flex: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: SPACING.xl,
+      backgroundColor: colors.surfaceElevated,
+    },
+    phone: { width: 390, height: 844, maxHeight: '100%', borderRadius: 24, overflow: 'hidden' },
+    panel: {
+      width: 380,
+      height: 844,
+      maxHeight: '100%',
+      flexShrink: 1,
+      borderRadius: 24,
+      backgroundColor: colors.background,
+    },
+  }),
+);

@@ -1,0 +1,44 @@
+import { BrowserFileStore } from '@platform/browser/BrowserFileStore';
+import { IndexedDbDatabaseDriver } from '@platform/browser/IndexedDbDatabaseDriver';
+import { localStorageStore } from '@platform/browser/localStorageStore';
+import { WebAudioDevices } from '@platform/browser/WebAudioDevices';
+import { WebAudioInput } from '@platform/browser/WebAudioInput';
+import { WebAudioOutput } from '@platform/browser/WebAudioOutput';
+import { WorkerDecoderHost } from '@platform/browser/WorkerDecoderHost';
+import type { Clock } from '@platform/Clock';
+import { MaterialGlyph } from '@platform/MaterialGlyph';
+
+import { FakeAppLifecycle } from '../fakes/FakeAppLifecycle';
+import { FakeMicrophonePermission } from '../fakes/FakeMicrophonePermission';
+import { FakeWakeLock } from '../fakes/FakeWakeLock';
+import type { HostPlatform } from '../standIns/StandIns';
+
+/** The browser, posing as a phone. */
+export function createBrowserHost(clock: Clock, serverUrl: string): HostPlatform {
+  const microphonePermission = new FakeMicrophonePermission();
+  microphonePermission.status = 'granted';
+  return {
+    deviceKind: 'ios',
+    clock,
+    getRandom: Math.random,
+    lifecycle: new FakeAppLifecycle(),
+    wakeLock: new FakeWakeLock(),
+    microphonePermission,
+    audioInput: new WebAudioInput(),
+    audioOutput: new WebAudioOutput(clock),
+    audioDevices: new WebAudioDevices(),
+    decoderHost: new WorkerDecoderHost(),
+    keyValueStore: localStorageStore,
+    secureStore: localStorageStore,
+    databaseDriver: new IndexedDbDatabaseDriver(),
+    fileStore: new BrowserFileStore(),
+    server: {
+      baseUrl: serverUrl,
+      fetch: (...args) => fetch(...args),
+      createWebSocket: url => new WebSocket(url),
+    },
+    IconGlyph: MaterialGlyph,
+    MapView: null,
+    RootOverlay: null,
+  };
+}

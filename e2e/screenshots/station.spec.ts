@@ -1,0 +1,55 @@
+import { expect, test } from '@playwright/test';
+
+import { answerStrongCq, enableTransmit, waitForLoggedContact } from '../station/stationPage';
+import { captureScreen } from '../support/captureScreen';
+import { openPreview, openStation, openTab, selectDevOption } from '../support/preview';
+
+test('onboarding', async ({ page }) => {
+  await openPreview(page);
+  await captureScreen(page, 'onboarding');
+
+  await page.getByRole('textbox', { name: 'Callsign' }).fill('PA0ABC');
+  await page.getByRole('textbox', { name: 'Grid' }).fill('ZZ99');
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await captureScreen(page, 'onboarding-invalid');
+});
+
+test('station before the first decode', async ({ page }) => {
+  await openStation(page, { time: '1.8 s ahead', speed: '0.1' });
+  await captureScreen(page, 'station-empty');
+
+  await page.getByRole('button', { name: /^Band:/ }).click();
+  await captureScreen(page, 'station-band');
+});
+
+test('station without the microphone', async ({ page }) => {
+  await openStation(page, { permission: 'denied' });
+  await captureScreen(page, 'station-denied');
+});
+
+test('station during a contact', async ({ page }) => {
+  await openStation(page);
+  await enableTransmit(page);
+  await answerStrongCq(page);
+  await expect(page.getByText(/^Sen(ding|t) R-report/)).toBeVisible({ timeout: 120_000 });
+  await expect(page.getByText(/^Transmitting/)).toBeVisible();
+  await captureScreen(page, 'station-contact');
+
+  await waitForLoggedContact(page);
+  await captureScreen(page, 'station-logged');
+
+  await page.getByRole('button', { name: 'CQ', exact: true }).click();
+  await selectDevOption(page, 'lifecycle', 'background');
+  await selectDevOption(page, 'lifecycle', 'foreground');
+  await captureScreen(page, 'station-resume');
+  await page.getByRole('button', { name: 'End contact' }).click();
+
+  await openTab(page, 'Settings');
+  await page.getByRole('switch', { name: /Compact/ }).check();
+  await openTab(page, 'Station');
+  await page.getByRole('button', { name: 'Hide composer' }).click();
+  await captureScreen(page, 'station-compact');
+
+  await page.getByRole('button', { name: 'History' }).click();
+  await captureScreen(page, 'station-history');
+});
