@@ -192,7 +192,9 @@ export class QsoService implements Service {
   private handleDecodes(decodes: readonly Decode[]): void {
     const context = this.getContext();
     this.setState(
-      decodes.reduce((state, decode) => receiveDecode(state, decode, context), this.state),
+      decodes
+        .filter(decode => this.canAnswer(decode))
+        .reduce((state, decode) => receiveDecode(state, decode, context), this.state),
     );
     // A caller that is decoded after the reply was due can still be selected.
     if (this.state.callers[0]?.slotStartMs === this.repliedSlotMs) {

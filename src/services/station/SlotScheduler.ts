@@ -43,7 +43,8 @@ export class SlotScheduler {
   setRequest(request: TransmitRequest | null): void {
     const { attempt } = this;
     this.request = request;
-    if (!request || !attempt?.isOnAir || !attempt.request.isReplaceable) {
+    const isForNextSlot = request !== null && request.slotStartMs === undefined;
+    if (!isForNextSlot || !attempt?.isOnAir || !attempt.request.isReplaceable) {
       return;
     }
     const { parity, slotStartMs, mode, text } = attempt.transmission;

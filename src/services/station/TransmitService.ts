@@ -131,6 +131,13 @@ export class TransmitService implements Service {
     this.startWatchdogTimer();
   }
 
+  /** Returns 0 once the watchdog has expired. */
+  getWatchdogRemainingMs(): number {
+    const { platform, profile } = this.dependencies;
+    const deadlineMs = this.lastInteractionMs + profile.getProfile().watchdogMin * 60_000;
+    return Math.max(deadlineMs - platform.clock.getMonotonicTimeMs(), 0);
+  }
+
   /** True if a message that is queued now would be sent without an action of the operator. */
   isAutomationAllowed(): boolean {
     const { isEnabled } = this.store.getState();
@@ -273,11 +280,5 @@ export class TransmitService implements Service {
         this.update();
       }, Math.ceil(remainingMs));
     }
-  }
-
-  private getWatchdogRemainingMs(): number {
-    const { platform, profile } = this.dependencies;
-    const deadlineMs = this.lastInteractionMs + profile.getProfile().watchdogMin * 60_000;
-    return deadlineMs - platform.clock.getMonotonicTimeMs();
   }
 }
