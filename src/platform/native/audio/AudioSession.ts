@@ -50,10 +50,13 @@ export class AudioSession {
     this.isInterrupted = false;
   }
 
-  /** Call only from an enqueued operation. */
-  async release(client: SessionClient): Promise<void> {
+  /**
+   * Deactivates after the operations already enqueued, so that a restart keeps the session active.
+   * Reactivation can change the iOS route, which would cause another restart.
+   */
+  release(client: SessionClient): void {
     this.clients.delete(client);
-    await this.deactivateIfUnused();
+    this.enqueueCleanup(() => this.deactivateIfUnused());
   }
 
   private async deactivateIfUnused(): Promise<void> {

@@ -72,7 +72,7 @@ export class NativeAudioInput implements AudioInput {
       recorder?.clearOnAudioReady();
       recorder?.clearOnError();
     } finally {
-      await this.session.release('input');
+      this.session.release('input');
     }
   }
 }

@@ -107,7 +107,7 @@ export class NativeAudioOutput implements AudioOutput {
     try {
       await context?.close();
     } finally {
-      await this.session.release('output');
+      this.session.release('output');
     }
   }
 }

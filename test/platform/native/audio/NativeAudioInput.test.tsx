@@ -4,6 +4,7 @@ import { NativeAudioInput } from '@platform/native/audio/NativeAudioInput';
 import { NativeAudioOutput } from '@platform/native/audio/NativeAudioOutput';
 
 import {
+  AudioManager,
   ANDROID_MICROPHONE,
   ANDROID_USB,
   audioSystem,
@@ -13,6 +14,8 @@ import {
 import { setDevice } from '../support/setDevice';
 
 jest.mock('react-native-audio-api', () => require('../support/audioApiMock'));
+
+const waitUntilIdle = () => new Promise(resolve => setImmediate(resolve));
 
 afterEach(() => {
   resetAudioSystem();
@@ -25,7 +28,6 @@ function createInput(deviceId: string | null = null) {
     session,
     input: new NativeAudioInput(session),
     options: { deviceId, onChunk: jest.fn(), onError: jest.fn() },
-    waitUntilIdle: () => session.enqueue(async () => {}),
   };
 }
 
@@ -92,12 +94,13 @@ test('rejects and releases the session when the recorder cannot start', async ()
   const { input, options } = createInput();
 
   await expect(input.start(options)).rejects.toThrow('Failed to open audio stream');
+  await waitUntilIdle();
 
   expect(audioSystem).toMatchObject({ isSessionActive: false, focus: false });
 });
 
 test('releases the microphone and audio focus on stop', async () => {
-  const { input, options, waitUntilIdle } = createInput();
+  const { input, options } = createInput();
   await input.start(options);
 
   input.stop();
@@ -121,7 +124,7 @@ test('drops the samples that the recorder flushes after stop', async () => {
 });
 
 test('never opens the microphone when stop follows a pending start', async () => {
-  const { input, options, waitUntilIdle } = createInput();
+  const { input, options } = createInput();
 
   const pendingStart = input.start(options);
   input.stop();
@@ -141,8 +144,20 @@ test('leaves only the new recorder running after an immediate restart', async ()
   expect(audioSystem.recorders.map(recorder => recorder.isRecording)).toEqual([false, true]);
 });
 
+test('keeps the session active across a restart', async () => {
+  const { input, options } = createInput();
+  await input.start(options);
+  const setActivity = jest.spyOn(AudioManager, 'setAudioSessionActivity');
+
+  input.stop();
+  await input.start(options);
+  await waitUntilIdle();
+
+  expect(setActivity).not.toHaveBeenCalledWith(false);
+});
+
 test('keeps recording when the output closes', async () => {
-  const { session, input, options, waitUntilIdle } = createInput();
+  const { session, input, options } = createInput();
   const output = new NativeAudioOutput(session, new FakeClock(0));
   await Promise.all([input.start(options), output.open(null)]);
 
@@ -153,7 +168,7 @@ test('keeps recording when the output closes', async () => {
 });
 
 test('keeps observing an interruption after stop, until it ends', async () => {
-  const { input, options, waitUntilIdle } = createInput();
+  const { input, options } = createInput();
   await input.start(options);
 
   emitSystemEvent('interruption', { type: 'began' });

@@ -13,6 +13,8 @@ import { setDevice } from '../support/setDevice';
 
 jest.mock('react-native-audio-api', () => require('../support/audioApiMock'));
 
+const waitUntilIdle = () => new Promise(resolve => setImmediate(resolve));
+
 afterEach(() => {
   resetAudioSystem();
   jest.restoreAllMocks();
@@ -26,20 +28,14 @@ const PLAYBACK = {
   gain: 0.4,
 };
 
-function createOutput() {
-  const session = new AudioSession();
-  return {
-    output: new NativeAudioOutput(session, new FakeClock(0)),
-    waitUntilIdle: () => session.enqueue(async () => {}),
-  };
-}
+const createOutput = () => new NativeAudioOutput(new AudioSession(), new FakeClock(0));
 
 async function openOutput(deviceId: string | null = null) {
-  const created = createOutput();
-  await created.output.open(deviceId);
+  const output = createOutput();
+  await output.open(deviceId);
   const [context] = audioSystem.contexts;
   context.currentTime = 20;
-  return { ...created, context };
+  return { output, context };
 }
 
 test('schedules a buffer on the audio clock at the requested gain', async () => {
@@ -131,7 +127,7 @@ test('refuses to play on the previous device while another one opens', async () 
 });
 
 test('releases the driver and audio focus on close', async () => {
-  const { output, waitUntilIdle } = await openOutput();
+  const { output } = await openOutput();
 
   output.close();
   await waitUntilIdle();
@@ -140,7 +136,7 @@ test('releases the driver and audio focus on close', async () => {
 });
 
 test('never starts the driver when close follows a pending open', async () => {
-  const { output, waitUntilIdle } = createOutput();
+  const output = createOutput();
 
   const pendingOpen = output.open(null);
   output.close();
@@ -152,9 +148,10 @@ test('never starts the driver when close follows a pending open', async () => {
 
 test('rejects and releases the driver when it cannot start', async () => {
   audioSystem.startError = 'Failed to resume audio context.';
-  const { output } = createOutput();
+  const output = createOutput();
 
   await expect(output.open(null)).rejects.toThrow('Failed to resume');
+  await waitUntilIdle();
 
   expect(audioSystem).toMatchObject({ contexts: [{ state: 'closed' }], focus: false });
 });
@@ -178,7 +175,7 @@ test('leaves the route to iOS', async () => {
 
 test('rejects an absent device instead of using the loudspeaker', async () => {
   setDevice('android');
-  const { output } = createOutput();
+  const output = createOutput();
 
   await expect(output.open('usb:USB Audio CODEC')).rejects.toThrow('is not connected');
 
