@@ -1,6 +1,6 @@
 const { pathAliases } = require('./scripts/pathAliases');
 
-const ES_MODULE_PACKAGES = ['d3-.*', 'internmap', 'kdbush', 'supercluster'];
+const ES_MODULE_PACKAGES = ['d3-.*', 'internmap', 'kdbush', 'supercluster', 'uuid'];
 const REACT_NATIVE_PACKAGES = [
   'react-native.*',
   '@react-native.*',

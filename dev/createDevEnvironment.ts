@@ -32,7 +32,7 @@ export function createDevEnvironment({
   const band = new SimulatedBand({ clock: host.clock, stationDecoderHost, missProbability });
   const audio = createAudioStandIns(host, band);
   const device = createDeviceStandIns(host);
-  const network = createNetworkStandIns(host);
+  const network = createNetworkStandIns(host, band);
   return {
     band,
     platform: { ...host, ...audio.members, ...device.members, ...network.members },

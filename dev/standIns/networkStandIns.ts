@@ -1,5 +1,7 @@
 import type { ServerConnection } from '@platform/ServerConnection';
 
+import type { SimulatedBand } from '../band';
+import { SimulatedCommunity } from '../community/SimulatedCommunity';
 import { FakeNetworkMonitor } from '../fakes/FakeNetworkMonitor';
 import { FakeServer, type FakeServerMode } from '../fakes/FakeServer';
 import { FakeTimeServer } from '../fakes/FakeTimeServer';
@@ -20,16 +22,23 @@ const TIME_OFFSETS_MS = { exact: 0, '1.8 s ahead': 1800, unreachable: null };
 
 export function createNetworkStandIns(
   host: HostPlatform,
+  band: SimulatedBand,
 ): StandIns<'network' | 'udpClient' | 'defaultNtpHost' | 'server'> {
   const network = new FakeNetworkMonitor();
   const timeServer = new FakeTimeServer(host.clock);
   const fakeServer = new FakeServer(host.clock);
   fakeServer.baseUrl = host.server.baseUrl;
+  const community = new SimulatedCommunity(band, host.server);
   let server: ServerConnection = host.server;
 
   function selectServer(mode: FakeServerMode | null): void {
     fakeServer.mode = mode ?? 'accept';
     server = mode ? fakeServer : host.server;
+    if (mode) {
+      community.stop();
+    } else {
+      community.start();
+    }
   }
 
   function selectTimeOffset(offsetMs: number | null): void {
