@@ -9,6 +9,7 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"faintwave.app/server/internal/api"
 	"faintwave.app/server/internal/jobs"
@@ -107,7 +108,21 @@ func (s *Service) signIn(ctx context.Context, email, password string) (api.Sessi
 	if !exists || !isCorrect {
 		return api.Session{}, errSignInFailed
 	}
-	return s.createSession(db, account)
+
+	var reply api.Session
+	err = db.Transaction(func(tx *gorm.DB) error {
+		// A reset during the comparison ends every session, so the old password must not start one afterwards.
+		err := tx.Clauses(clause.Locking{Strength: clause.LockingStrengthShare}).Take(&account, "password_hash = ?", account.PasswordHash).Error
+		if errors.Is(err, gorm.ErrRecordNotFound) {
+			return errSignInFailed
+		}
+		if err != nil {
+			return err
+		}
+		reply, err = s.createSession(tx, account)
+		return err
+	})
+	return reply, err
 }
 
 func (s *Service) getAccount(ctx context.Context, accountID uuid.UUID) (Account, error) {

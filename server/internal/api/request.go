@@ -11,9 +11,12 @@ import (
 	"sync"
 
 	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/google/uuid"
 
 	"faintwave.app/server"
 )
+
+var uuidFormat = openapi3.WithStringFormatValidator("uuid", openapi3.NewCallbackValidator(uuid.Validate))
 
 var loadSchemas = sync.OnceValues(func() (openapi3.Schemas, error) {
 	contract, err := openapi3.NewLoader().LoadFromData(server.Contract)
@@ -41,7 +44,7 @@ func Decode[T any](body []byte) (T, error) {
 	}
 	// encoding/json ignores the case of keys, so an unvalidated "CALL" could otherwise replace "call".
 	maps.DeleteFunc(properties, func(name string, _ any) bool { return schema.Properties[name] == nil })
-	if err := schema.VisitJSON(properties); err != nil {
+	if err := schema.VisitJSON(properties, uuidFormat); err != nil {
 		return request, convertSchemaError(err)
 	}
 

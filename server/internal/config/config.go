@@ -101,10 +101,14 @@ func NewDefault() Config {
 // Load applies environment to the defaults. The error lists every invalid variable and quotes no secret.
 func Load(environment map[string]string) (Config, error) {
 	cfg := NewDefault()
-	if err := env.ParseWithOptions(&cfg, env.Options{Environment: environment}); err != nil {
-		return Config{}, fmt.Errorf("parse environment: %w", err)
+	var errs []error
+	// The library's errors name struct fields, so variables are parsed one at a time to name them instead.
+	for name, value := range environment {
+		if err := env.ParseWithOptions(&cfg, env.Options{Environment: map[string]string{name: value}}); err != nil {
+			errs = append(errs, fmt.Errorf("parse %s: %w", name, err))
+		}
 	}
-	return cfg, cfg.validate()
+	return cfg, errors.Join(append(errs, cfg.validate())...)
 }
 
 func (c Config) validate() error {

@@ -3,7 +3,9 @@ package mailer
 
 import (
 	"context"
+	"errors"
 	"fmt"
+	"strings"
 
 	"github.com/wneessen/go-mail"
 
@@ -48,7 +50,11 @@ func (s *SMTPSender) Send(ctx context.Context, message Message) error {
 	if err != nil {
 		return fmt.Errorf("create SMTP client: %w", err)
 	}
-	return client.DialAndSendWithContext(ctx, msg)
+	if err := client.DialAndSendWithContext(ctx, msg); err != nil {
+		// The error is logged, and SMTP errors quote the recipient.
+		return errors.New(strings.ReplaceAll(err.Error(), message.To, "[recipient]"))
+	}
+	return nil
 }
 
 func (s *SMTPSender) buildOptions() []mail.Option {
