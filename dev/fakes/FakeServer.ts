@@ -5,8 +5,6 @@ import type { ServerConnection } from '@platform/ServerConnection';
 import { createErrorReply, type FakeReply, FakeServerAccounts } from './FakeServerAccounts';
 import { FakeServerSocket } from './FakeServerSocket';
 
-const BASE_URL = 'https://faintwave.test';
-
 export interface RecordedRequest {
   /** `POST /spots`; a WebSocket is `GET /live`. */
   readonly route: string;
@@ -26,7 +24,7 @@ function rejectOnAbort(signal: AbortSignal): Promise<never> {
 
 /** An in-memory stand-in for the Faintwave server, following server/openapi.yaml. */
 export class FakeServer implements ServerConnection {
-  baseUrl: string | null = BASE_URL;
+  baseUrl: string | null = 'https://faintwave.test';
   mode: FakeServerMode = 'accept';
   retryAfterSec = 60;
   acceptsSockets = true;
@@ -45,7 +43,7 @@ export class FakeServer implements ServerConnection {
 
   readonly fetch = (async (request: Request): Promise<Response> => {
     const text = await request.text();
-    const [path] = request.url.slice(BASE_URL.length).split('?');
+    const path = new URL(request.url).pathname;
     const body: unknown = text ? JSON.parse(text) : null;
     this.recordRequest(`${request.method} ${path}`, body);
 

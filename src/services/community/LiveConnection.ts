@@ -20,8 +20,8 @@ interface Options {
   readonly getRandom: () => number;
   readonly call: string;
   onMessage(message: LiveMessage): void;
-  /** Not called for the routine reconnection that follows an expired access token. */
-  onFailure(): void;
+  /** Called when a connection ends or an attempt fails. */
+  onDisconnect(): void;
 }
 
 /** Keeps the live-update WebSocket open, reconnecting with exponential backoff and jitter. */
@@ -68,7 +68,7 @@ export class LiveConnection {
   }
 
   private async reconnect(rejectedToken: string | null): Promise<void> {
-    const { account, clock, getRandom, onFailure } = this.options;
+    const { account, clock, getRandom, onDisconnect } = this.options;
     const nowMs = clock.getMonotonicTimeMs();
     if (nowMs - (this.firstMessageMs ?? nowMs) >= STABLE_DURATION_MS) {
       this.failureCount = 0;
@@ -81,9 +81,7 @@ export class LiveConnection {
     if (this.isClosed) {
       return;
     }
-    if (!rejectedToken || this.failureCount > 0) {
-      onFailure();
-    }
+    onDisconnect();
     const delayMs = Math.min(MAX_RETRY_DELAY_MS, FIRST_RETRY_DELAY_MS * 2 ** this.failureCount);
     this.failureCount++;
     this.restartTimer(() => this.open(), delayMs * (0.75 + getRandom() / 4));

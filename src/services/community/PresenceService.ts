@@ -117,7 +117,7 @@ export class PresenceService implements Service {
       getRandom: platform.getRandom,
       call,
       onMessage: message => this.applyMessage(activity, message),
-      onFailure: () => this.store.setState({ status: 'failed' }),
+      onDisconnect: () => void this.pollLayers(activity),
     });
     const activity: Activity = { call, grid, connection };
     this.activity = activity;
@@ -163,7 +163,6 @@ export class PresenceService implements Service {
         }
       });
       activity.hasHeartbeatFailed = false;
-      await this.pollLayers(activity);
     } catch {
       activity.hasHeartbeatFailed = true;
       if (this.activity === activity) {
@@ -172,23 +171,24 @@ export class PresenceService implements Service {
     }
   }
 
-  /** Some networks block WebSockets; the layers then refresh once per heartbeat. */
+  /** Refreshes the layers over HTTP between attempts to connect; some networks block WebSockets. */
   private async pollLayers(activity: Activity): Promise<void> {
     const { account } = this.dependencies;
-    const isNeeded = (): boolean =>
-      this.activity === activity && !activity.connection.isReceiving();
-    if (!isNeeded()) {
-      return;
-    }
     const query = { call: activity.call };
-    const [online, heard] = await Promise.all([
+    const results = await Promise.all([
       account.sendAuthorized(client => client.GET('/presence/online')),
       account.sendAuthorized(client => client.GET('/heard', { params: { query } })),
-    ]);
-    if (isNeeded()) {
-      this.applyMessage(activity, { type: 'online_snapshot', removedCalls: [], ...online });
-      this.applyMessage(activity, { type: 'heard_snapshot', ...heard });
+    ]).catch(() => null);
+    if (this.activity !== activity || activity.connection.isReceiving()) {
+      return;
     }
+    if (!results) {
+      this.store.setState({ status: 'failed' });
+      return;
+    }
+    const [online, heard] = results;
+    this.applyMessage(activity, { type: 'online_snapshot', removedCalls: [], ...online });
+    this.applyMessage(activity, { type: 'heard_snapshot', ...heard });
   }
 
   private applyMessage(activity: Activity, message: LiveMessage): void {
