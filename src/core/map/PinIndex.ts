@@ -44,6 +44,20 @@ interface Members {
   stations: MapStation[];
 }
 
+/** Busy squares hold many stations, so one point per grid makes the index much smaller. */
+function groupByGrid(stations: readonly MapStation[]): MapStation[][] {
+  const groups = new Map<string, MapStation[]>();
+  for (const station of stations) {
+    const group = groups.get(station.location.grid);
+    if (group) {
+      group.push(station);
+    } else {
+      groups.set(station.location.grid, [station]);
+    }
+  }
+  return [...groups.values()];
+}
+
 /** Clusters stations for one zoom. */
 export class PinIndex {
   private readonly clusters: Supercluster<Members, Members>;
@@ -59,12 +73,12 @@ export class PinIndex {
       reduce: (cluster, members) => void cluster.stations.push(...members.stations),
     });
     this.clusters.load(
-      stations.map(station => {
-        const { longitude, latitude } = station.location.position;
+      groupByGrid(stations).map(group => {
+        const { longitude, latitude } = group[0].location.position;
         return {
           type: 'Feature',
           geometry: { type: 'Point', coordinates: [longitude, latitude] },
-          properties: { stations: [station] },
+          properties: { stations: group },
         };
       }),
     );
