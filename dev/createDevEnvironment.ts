@@ -5,6 +5,7 @@ import { SimulatedBand } from './band';
 import { createAudioStandIns } from './standIns/audioStandIns';
 import { createDeviceStandIns } from './standIns/deviceStandIns';
 import { createNetworkStandIns } from './standIns/networkStandIns';
+import { createProStandIns } from './standIns/proStandIns';
 import type { HostPlatform } from './standIns/StandIns';
 import { DevControls } from './panel/DevControls';
 
@@ -33,9 +34,15 @@ export function createDevEnvironment({
   const audio = createAudioStandIns(host, band);
   const device = createDeviceStandIns(host);
   const network = createNetworkStandIns(host, band);
+  const pro = createProStandIns(host);
   return {
     band,
-    platform: { ...host, ...audio.members, ...device.members, ...network.members },
-    devControls: new DevControls([...audio.controls, ...device.controls, ...network.controls]),
+    platform: { ...host, ...audio.members, ...device.members, ...network.members, ...pro.members },
+    devControls: new DevControls([
+      ...audio.controls,
+      ...device.controls,
+      ...network.controls,
+      ...pro.controls,
+    ]),
   };
 }

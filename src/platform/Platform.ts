@@ -1,8 +1,12 @@
 import type { ComponentType } from 'react';
 
+import type { DeviceKind } from '@core/pro/features';
+
 import type { AppLifecycle } from './AppLifecycle';
 import type { AudioDevices, AudioInput, AudioOutput } from './Audio';
+import type { Billing } from './Billing';
 import type { Clock } from './Clock';
+import type { CloudStore } from './CloudStore';
 import type { DatabaseDriver } from './DatabaseDriver';
 import type { DecoderHost } from './DecoderHost';
 import type { FileStore } from './FileStore';
@@ -11,11 +15,12 @@ import type { KeyValueStore } from './KeyValueStore';
 import type { MapView } from './MapView';
 import type { MicrophonePermission } from './MicrophonePermission';
 import type { NetworkMonitor } from './NetworkMonitor';
+import type { QrzClient } from './QrzClient';
 import type { ServerConnection } from './ServerConnection';
 import type { UdpClient } from './UdpClient';
 import type { WakeLock } from './WakeLock';
 
-export type DeviceKind = 'ios' | 'android' | 'desktop';
+export type { DeviceKind };
 
 /** Everything outside the app's own code. Each entry point supplies one. */
 export interface Platform {
@@ -43,6 +48,11 @@ export interface Platform {
   /** The operating system vendor's time server. */
   readonly defaultNtpHost: string;
   readonly server: ServerConnection;
+
+  readonly billing: Billing;
+  readonly qrzClient: QrzClient;
+  /** iCloud. null on other devices than iOS. */
+  readonly cloudStore: CloudStore | null;
 
   readonly IconGlyph: IconGlyph;
   /** The system's map. Without one, the app draws its own. */

@@ -2,12 +2,13 @@ import type { Platform } from '@platform/Platform';
 
 import { type CommunityServices, createCommunityServices } from './community';
 import { createLogServices, type LogServices } from './log';
+import { createProServices, type ProServices } from './pro';
 import { ProfileService } from './ProfileService';
 import type { Service } from './Service';
 import { createStationServices, type StationServices } from './station';
 import { WaterfallService } from './waterfall/WaterfallService';
 
-export interface Services extends LogServices, StationServices, CommunityServices {
+export interface Services extends LogServices, StationServices, CommunityServices, ProServices {
   readonly profile: ProfileService;
   readonly waterfall: WaterfallService;
   /** Loads the stored state and starts every service, dependencies first. */
@@ -25,11 +26,18 @@ export function createServices(platform: Platform): Services {
     station: station.services,
   });
   const community = createCommunityServices({ platform, profile, station: station.services });
+  const pro = createProServices({
+    platform,
+    profile,
+    log: log.services,
+    station: station.services,
+  });
   const startOrder: Service[] = [
     ...log.startOrder,
     ...station.startOrder,
     waterfall,
     ...community.startOrder,
+    ...pro.startOrder,
   ];
 
   return {
@@ -38,6 +46,7 @@ export function createServices(platform: Platform): Services {
     ...log.services,
     ...station.services,
     ...community.services,
+    ...pro.services,
     async start() {
       await profile.load();
       for (const service of startOrder) {

@@ -4,13 +4,16 @@ import { FakeAppLifecycle } from '@dev/fakes/FakeAppLifecycle';
 import { FakeAudioDevices } from '@dev/fakes/FakeAudioDevices';
 import { FakeAudioInput } from '@dev/fakes/FakeAudioInput';
 import { FakeAudioOutput } from '@dev/fakes/FakeAudioOutput';
+import { FakeBilling } from '@dev/fakes/FakeBilling';
 import { FakeClock } from '@dev/fakes/FakeClock';
+import { FakeCloudStore } from '@dev/fakes/FakeCloudStore';
 import { FakeDatabaseDriver } from '@dev/fakes/FakeDatabaseDriver';
 import { FakeDecoderHost } from '@dev/fakes/FakeDecoderHost';
 import { FakeFileStore } from '@dev/fakes/FakeFileStore';
 import { FakeKeyValueStore } from '@dev/fakes/FakeKeyValueStore';
 import { FakeMicrophonePermission } from '@dev/fakes/FakeMicrophonePermission';
 import { FakeNetworkMonitor } from '@dev/fakes/FakeNetworkMonitor';
+import { FakeQrzClient } from '@dev/fakes/FakeQrzClient';
 import { FakeServer } from '@dev/fakes/FakeServer';
 import { FakeTimeServer } from '@dev/fakes/FakeTimeServer';
 import { FakeWakeLock } from '@dev/fakes/FakeWakeLock';
@@ -40,6 +43,9 @@ export function createTestPlatform(overrides = {}) {
     udpClient: new FakeTimeServer(clock),
     defaultNtpHost: 'time.test',
     server: new FakeServer(clock),
+    billing: new FakeBilling(clock),
+    qrzClient: new FakeQrzClient(clock),
+    cloudStore: new FakeCloudStore(),
     IconGlyph: () => null,
     MapView: null,
     RootOverlay: null,

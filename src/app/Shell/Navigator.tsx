@@ -7,6 +7,7 @@ import { AccountStack } from '@app/Account';
 import { LogStack } from '@app/Log';
 import { MapScreen } from '@app/Map';
 import { OnboardingScreen } from '@app/Onboarding';
+import { ProScreen } from '@app/Pro';
 import { SettingsStack } from '@app/Settings';
 import { StationStack } from '@app/Station';
 import { WaterfallScreen } from '@app/Waterfall';
@@ -74,6 +75,7 @@ export function Navigator(): ReactElement {
               screenLayout={renderRootScreen}
             >
               <RootStack.Screen name="Account" component={AccountStack} />
+              <RootStack.Screen name="Pro" component={ProScreen} />
             </RootStack.Group>
           </>
         ) : (

@@ -1,7 +1,9 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { Platform as DevicePlatform } from 'react-native';
 
+import { unavailableBilling } from '@platform/Billing';
 import { systemClock } from '@platform/Clock';
+import { HttpQrzClient, QRZ_API_URL } from '@platform/HttpQrzClient';
 import { MaterialGlyph } from '@platform/MaterialGlyph';
 import type { Platform } from '@platform/Platform';
 
@@ -11,6 +13,7 @@ import { NativeAudioInput } from './audio/NativeAudioInput';
 import { NativeAudioOutput } from './audio/NativeAudioOutput';
 import type { BuildSettings } from './BuildSettings';
 import { createWebViewDecoder } from './decoder';
+import { ICloudStore } from './ICloudStore';
 import { keychainStore } from './keychainStore';
 import { SystemMapView } from './map/SystemMapView';
 import { nativeFileStore } from './nativeFileStore';
@@ -57,6 +60,10 @@ export function createNativePlatform({ serverUrl, hasSystemMap }: BuildSettings)
       fetch,
       createWebSocket: url => new WebSocket(url),
     },
+
+    billing: unavailableBilling,
+    qrzClient: new HttpQrzClient({ url: QRZ_API_URL, clock: systemClock, fetch }),
+    cloudStore: isIos ? new ICloudStore() : null,
 
     IconGlyph: isIos ? SymbolGlyph : MaterialGlyph,
     MapView: hasSystemMap ? SystemMapView : null,
