@@ -14,7 +14,7 @@ import { TransmitLevelSection } from './TransmitLevelSection';
 
 function CaptureProblemBanner(): ReactElement | null {
   const { audio, audioRoutes } = useServices();
-  const { permission, status, errorMessage } = useStore(audio.store);
+  const { permission, status } = useStore(audio.store);
   if (permission !== null && permission !== 'granted') {
     const action =
       permission === 'denied'
@@ -35,7 +35,7 @@ function CaptureProblemBanner(): ReactElement | null {
       <Banner
         kind="warning"
         title="Another app is using the audio"
-        action={{ label: 'Resume', onPress: () => audioRoutes.clearInterruption() }}
+        action={{ label: 'Listen', onPress: () => audioRoutes.clearInterruption() }}
       />
     );
   }
@@ -44,7 +44,7 @@ function CaptureProblemBanner(): ReactElement | null {
       <Banner
         kind="error"
         title="No audio from the input"
-        message={errorMessage ?? 'Check the cable, or choose another input.'}
+        message="Check the cable, close other apps that record, or choose another input."
         action={{ label: 'Try again', onPress: () => audio.restartCapture() }}
       />
     );

@@ -7,37 +7,30 @@ import { ScrollContent } from '@components/ScrollContent';
 import { useServices } from '@hooks/useServices';
 import { GUTTER, MAX_CONTENT_WIDTH, SPACING } from '@theme/layout';
 
-function ProfileProblemBanner(): ReactElement | null {
+/** An unreadable profile has no callsign, so Onboarding reports that problem. */
+function SaveFailureBanner(): ReactElement | null {
   const { profile } = useServices();
   const problem = useStore(profile.store, state => state.problem);
-  if (problem === null) {
+  if (problem !== 'unsaved') {
     return null;
   }
   return (
     <View style={styles.banner}>
-      {problem === 'unsaved' ? (
-        <Banner
-          kind="error"
-          title="Settings not saved"
-          message="Your changes last until the app closes. Free some storage, then try again."
-          action={{ label: 'Try again', onPress: () => void profile.save() }}
-        />
-      ) : (
-        <Banner
-          kind="warning"
-          title="Your settings could not be read"
-          message="They are back at their defaults. Your log is not affected."
-        />
-      )}
+      <Banner
+        kind="error"
+        title="Settings not saved"
+        message="Your changes last until the app closes. Free some storage, then try again."
+        action={{ label: 'Try again', onPress: () => void profile.save() }}
+      />
     </View>
   );
 }
 
-/** A scrolling page of settings. A storage problem stays in view above it. */
+/** A scrolling page of settings. A failed save stays in view above it. */
 export function SettingsPage({ children }: { readonly children: ReactNode }): ReactElement {
   return (
     <>
-      <ProfileProblemBanner />
+      <SaveFailureBanner />
       <ScrollContent>{children}</ScrollContent>
     </>
   );
