@@ -47,7 +47,6 @@ test('station during a contact', async ({ page }) => {
   await openTab(page, 'Settings');
   await page.getByRole('switch', { name: /Compact/ }).check();
   await openTab(page, 'Station');
-  await page.getByRole('button', { name: 'Hide composer' }).click();
   await captureScreen(page, 'station-compact');
 
   await page.getByRole('button', { name: 'History' }).click();

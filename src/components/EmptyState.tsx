@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useIsShortWindow } from '@hooks/useIsShortWindow';
 import { useColors } from '@hooks/useTheme';
 import { type Tone, TONE_COLORS } from '@theme/colors';
 import { RADIUS, SPACING } from '@theme/layout';
@@ -27,12 +28,15 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const colors = useColors();
+  const isShortWindow = useIsShortWindow();
   const { foreground, tint } = TONE_COLORS[tone];
   return (
     <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-      <View style={[styles.circle, { backgroundColor: colors[tint] }]}>
-        <Icon name={icon} size={34} color={foreground} />
-      </View>
+      {!isShortWindow && (
+        <View style={[styles.circle, { backgroundColor: colors[tint] }]}>
+          <Icon name={icon} size={34} color={foreground} />
+        </View>
+      )}
       <Text isBold isCentered style={styles.text}>
         {title}
       </Text>
@@ -62,6 +66,6 @@ const styles = StyleSheet.create({
     marginBottom: SPACING.xs,
     borderRadius: RADIUS.pill,
   },
-  text: { maxWidth: 300 },
+  text: { maxWidth: 280 },
   actions: { gap: SPACING.sm, marginTop: SPACING.sm },
 });

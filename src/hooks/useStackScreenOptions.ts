@@ -9,6 +9,6 @@ export function useStackScreenOptions(): NativeStackNavigationOptions {
     headerBackButtonDisplayMode: 'minimal',
     headerShadowVisible: false,
     headerTintColor: colors.accent,
-    headerTitleStyle: { color: colors.textPrimary, fontWeight: '600' },
+    headerTitleStyle: { color: colors.textPrimary, fontFamily: 'System', fontWeight: '600' },
   };
 }

@@ -1,9 +1,16 @@
-import { useColorScheme } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance } from 'react-native';
 
 import { type Colors, DARK_COLORS, LIGHT_COLORS } from '@theme/colors';
 
+function subscribeToAppearance(listener: () => void): () => void {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
+/** react-native-web's useColorScheme subscribes again on each render, and can miss a change. */
 export function useIsDark(): boolean {
-  return useColorScheme() === 'dark';
+  return useSyncExternalStore(subscribeToAppearance, () => Appearance.getColorScheme() === 'dark');
 }
 
 export function useColors(): Colors {

@@ -7,5 +7,7 @@ export const DISABLED_OPACITY = 0.45;
 
 /** From this window width, screens show their panels side by side. */
 export const WIDE_LAYOUT_MIN_WIDTH = 900;
+/** Up to this window height, screens omit decoration and start with their panels collapsed. */
+export const SHORT_WINDOW_MAX_HEIGHT = 660;
 /** Forms and settings lists stop growing at this width. */
 export const MAX_CONTENT_WIDTH = 640;

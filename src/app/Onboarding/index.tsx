@@ -10,12 +10,14 @@ import { Logo } from '@components/Logo';
 import { Screen } from '@components/Screen';
 import { ScrollContent } from '@components/ScrollContent';
 import { Text } from '@components/Text';
+import { useIsShortWindow } from '@hooks/useIsShortWindow';
 import { useServices } from '@hooks/useServices';
 import { SPACING } from '@theme/layout';
 
 export function OnboardingScreen(): ReactElement {
   const { audio, profile } = useServices();
   const isProfileUnreadable = useStore(profile.store, state => state.problem === 'unreadable');
+  const isShortWindow = useIsShortWindow();
   const form = useIdentityForm({ callsign: '', grid: '' });
 
   // Station follows as soon as the profile has a callsign, whatever the permission result.
@@ -26,8 +28,8 @@ export function OnboardingScreen(): ReactElement {
 
   return (
     <Screen>
-      <ScrollContent contentContainerStyle={styles.content}>
-        <Logo size={72} />
+      <ScrollContent contentContainerStyle={isShortWindow ? styles.shortContent : styles.content}>
+        {!isShortWindow && <Logo size={72} />}
         <View style={styles.introduction}>
           <Text role="heading" variant="title">
             Welcome to Faintwave
@@ -63,6 +65,7 @@ export function OnboardingScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { paddingTop: SPACING.xxl },
+  shortContent: { gap: SPACING.md, paddingTop: SPACING.lg },
   introduction: { gap: SPACING.sm },
   permissionNote: {
     flexDirection: 'row',

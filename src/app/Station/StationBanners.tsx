@@ -16,16 +16,18 @@ import { ClockBanner } from './ClockBanner';
 const MAX_HEIGHT_FRACTION = 0.26;
 
 function DialBanner(): ReactElement | null {
-  const { tuning } = useServices();
+  const { audio, tuning } = useServices();
+  const hasPermission = useStore(audio.store, state => state.permission === 'granted');
   const dialFreqHz = useSetting('dialFreqHz');
-  if (useSetting('isDialConfirmed')) {
+  const isDialConfirmed = useSetting('isDialConfirmed');
+  if (isDialConfirmed || !hasPermission) {
     return null;
   }
   return (
     <Banner
       kind="warning"
       icon="radio"
-      title={`Tune your radio to ${formatMHz(dialFreqHz)} MHz`}
+      title={`Tune your radio to ${formatMHz(dialFreqHz)}\u00A0MHz`}
       message="Or choose another band above."
       action={{ label: 'Confirm', onPress: () => tuning.confirmDial() }}
     />

@@ -1,15 +1,17 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { findBandName } from '@core/band';
 import { STANDARD_DIALS } from '@core/dialFrequency';
 import { useSetting } from '@hooks/useProfile';
 import { useServices } from '@hooks/useServices';
+import { SPACING } from '@theme/layout';
 import { formatBand, formatMHz } from '@utils/format';
 
-import { ListRow } from '../ListRow';
-import { Section } from '../Section';
+import { Card } from '../Card';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 import { CustomDialForm } from './CustomDialForm';
 
 interface BandSheetProps {
@@ -31,20 +33,40 @@ export function BandSheet({ isVisible, onClose }: BandSheetProps): ReactElement 
   return (
     <Sheet isVisible={isVisible} title={`Band for ${mode}`} onClose={onClose}>
       <Text variant="control" color="textSecondary">
-        Choose the frequency on your radio’s dial, in USB. It goes into your log.
+        Choose the frequency on your radio’s dial, in USB. Check that your licence covers it.
       </Text>
-      <Section footer="These are the usual frequencies. Check what your licence allows.">
+      <View role="radiogroup" aria-label="Band" style={styles.tiles}>
         {standardDialsHz.map(freqHz => (
-          <ListRow
+          <Touchable
             key={freqHz}
-            title={formatBand(findBandName(freqHz) ?? '')}
-            value={`${formatMHz(freqHz)} MHz`}
-            isSelected={freqHz === dialFreqHz}
+            role="radio"
+            aria-checked={freqHz === dialFreqHz}
             onPress={() => selectDial(freqHz)}
-          />
+            style={styles.tileTarget}
+          >
+            <Card isActive={freqHz === dialFreqHz} style={styles.tile}>
+              <Text color={freqHz === dialFreqHz ? 'accent' : 'textPrimary'} isBold>
+                {formatBand(findBandName(freqHz) ?? '')}
+              </Text>
+              <Text variant="caption" color="textSecondary" isTabular isCentered>
+                {formatMHz(freqHz)} MHz
+              </Text>
+            </Card>
+          </Touchable>
         ))}
-      </Section>
+      </View>
       <CustomDialForm onSubmit={selectDial} />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
+  tileTarget: { width: '33.33%', padding: SPACING.xs },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: SPACING.sm,
+  },
+});

@@ -1,11 +1,12 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@components/Button';
 import { Card } from '@components/Card';
 import { IconButton } from '@components/IconButton';
 import { isInProgress } from '@core/qso/contact';
+import { useIsShortWindow } from '@hooks/useIsShortWindow';
 import { useSetting } from '@hooks/useProfile';
 import { useServices } from '@hooks/useServices';
 import { SPACING } from '@theme/layout';
@@ -16,15 +17,13 @@ import { ContactHint, ContactTitle, QueuedMessage } from './ContactSummary';
 import { FreeTextField } from './FreeTextField';
 import { StepButtons } from './StepButtons';
 
-/** In a window shorter than this, the composer starts collapsed to leave room for decodes. */
-const MIN_EXPANDED_WINDOW_HEIGHT = 660;
-
 export function ContactCard(): ReactElement {
   const { qso } = useServices();
   const isActive = useStore(qso.store, state => isInProgress(state.qso) || state.freeText !== null);
   const isCompact = useSetting('compactRows');
-  const isTall = useWindowDimensions().height >= MIN_EXPANDED_WINDOW_HEIGHT;
-  const [isExpanded, setIsExpanded] = useState(isTall && !isCompact);
+  const isTall = !useIsShortWindow();
+  const [chosenIsExpanded, setIsExpanded] = useState<boolean | null>(null);
+  const isExpanded = chosenIsExpanded ?? (isTall && !isCompact);
 
   return (
     <View style={styles.container}>
