@@ -6,6 +6,9 @@ import { createServices } from '@services/createServices';
 import { createTestPlatform } from './createTestPlatform';
 import { storeProfile } from './startServices';
 
+/** React Navigation ends a tab change on a real 32 ms timer, which must run inside `act`. */
+const TAB_TRANSITION_MS = 80;
+
 /** Renders the whole app on a platform of fakes, by default as W9XYZ in EN37 on Station. */
 export async function renderApp({
   platform = createTestPlatform(),
@@ -27,4 +30,5 @@ export async function renderApp({
 
 export async function openTab(user, name) {
   await user.press(screen.getByRole('tab', { name }));
+  await act(() => new Promise(resolve => setTimeout(resolve, TAB_TRANSITION_MS)));
 }
