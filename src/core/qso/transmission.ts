@@ -90,6 +90,16 @@ export function completeTransmission(
   return { ...state, qso: nextQso, lastTxSlotMs: slotStartMs };
 }
 
+/** True if `message`, which is on air, is not due again after it has ended. */
+export function isLastRepetition(
+  state: SequencerState,
+  message: OutgoingMessage,
+  context: SequencerContext,
+): boolean {
+  const nextMessage = getNextMessage(completeTransmission(state, message, context.nowMs), context);
+  return nextMessage?.draft.step !== message.draft.step || nextMessage.qsoId !== message.qsoId;
+}
+
 /** Free text is sent once, even if its transmission is cut short. */
 export function dropSentText(state: SequencerState, { draft }: OutgoingMessage): SequencerState {
   const isSent = draft.step === 'freeText' && draft.text === state.freeText?.text;

@@ -118,8 +118,9 @@ export class AudioRouteService implements Service {
     this.lostInputName = lostInput?.name ?? (isInputBack ? null : this.lostInputName);
 
     const devices = this.resolveDevices(routes);
-    const hasOutputMoved =
-      previous.activeOutput !== null && previous.activeOutput.id !== devices.activeOutput?.id;
+    // A selected output that returns counts too: plugging it in must not key the radio.
+    const wasOutputKnown = previous.activeOutput !== null || previous.missingOutputName !== null;
+    const hasOutputMoved = wasOutputKnown && previous.activeOutput?.id !== devices.activeOutput?.id;
     if (lostInput || lostOutput || hasOutputMoved) {
       this.events.emit('deviceLost');
     }

@@ -19,7 +19,7 @@ import {
   type SequencerState,
 } from '@core/qso/sequencerState';
 import * as transmission from '@core/qso/transmission';
-import { getOppositeParity, getSlotParity } from '@core/slot';
+import { getOppositeParity } from '@core/slot';
 import { hasStationChanged } from '@core/transmitRules';
 import type { MessageRefusal } from '@modem/message';
 import type { Platform } from '@platform/Platform';
@@ -31,7 +31,12 @@ import type { AutomaticText, LoggedContact, QsoNotice, QsoServiceState } from '.
 import type { ReceiveService, SlotProgress } from './ReceiveService';
 import { subscribeToSlotDeadlines } from './slotDeadlines';
 import { subscribeToEvent, unsubscribeAll } from './subscriptions';
-import type { TransmitRequest, TransmitService } from './TransmitService';
+import {
+  createAutomaticRequest,
+  createMessageRequest,
+  type KeyedRequest,
+} from './transmitRequests';
+import type { TransmitService } from './TransmitService';
 
 export type * from './qsoTypes';
 
@@ -63,7 +68,7 @@ export class QsoService implements Service {
   /** The latest slot for which a reply has been chosen. */
   private repliedSlotMs = 0;
   /** Describes the request that TransmitService holds. */
-  private requestKey: string | null = null;
+  private requestKey: string | undefined;
 
   constructor(private readonly dependencies: QsoDependencies) {}
 
@@ -277,39 +282,27 @@ export class QsoService implements Service {
 
   private updateRequest(): void {
     const request = this.store.getState().isResumePending ? null : this.createRequest();
-    const requestKey = request?.key ?? null;
-    if (requestKey !== this.requestKey) {
-      this.requestKey = requestKey;
+    if (request?.key !== this.requestKey) {
+      this.requestKey = request?.key;
       this.dependencies.transmit.setRequest(request);
     }
   }
 
-  private createRequest(): (TransmitRequest & { readonly key: string }) | null {
+  private createRequest(): KeyedRequest | null {
     const context = this.getContext();
     const message = transmission.getNextMessage(this.state, context);
-    if (message) {
-      const { step } = message.draft;
-      const { text } = composeMessage(message.draft, context.profile);
-      return {
-        key: [text, message.parity, message.qsoId].join(),
-        text,
-        parity: message.parity,
-        isFreeText: step === 'freeText',
-        // A closing message is not repeated, so it always runs to its end.
-        isReplaceable: step !== 'rr73' && step !== '73' && step !== 'freeText',
-        onStart: () => {
-          this.setState(transmission.startTransmission(this.state, message, this.getContext()));
-        },
-        onEnd: (slotStartMs, isComplete) => this.handleEnd(message, slotStartMs, isComplete),
-      };
+    if (!message) {
+      const automaticText = isActive(this.state) ? null : this.automaticText;
+      return automaticText && createAutomaticRequest(automaticText, context.profile);
     }
-    if (!this.automaticText || isActive(this.state)) {
-      return null;
-    }
-    const { text, slotStartMs } = this.automaticText;
-    const parity = getSlotParity(slotStartMs, context.profile.defaultMode);
-    const key = [text, slotStartMs].join();
-    return { key, text, parity, slotStartMs, isFreeText: true, isReplaceable: true };
+    return {
+      ...createMessageRequest(message, context.profile),
+      isLastRepetition: () => transmission.isLastRepetition(this.state, message, this.getContext()),
+      onStart: () => {
+        this.setState(transmission.startTransmission(this.state, message, this.getContext()));
+      },
+      onEnd: (slotStartMs, isComplete) => this.handleEnd(message, slotStartMs, isComplete),
+    };
   }
 
   private handleEnd(

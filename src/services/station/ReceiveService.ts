@@ -185,7 +185,15 @@ export class ReceiveService implements Service {
 
   private addDecode(modemDecode: ModemDecode): void {
     const { mode, dialFreqHz } = this.stream;
-    const decode = createDecode({ ...modemDecode, id: createUuid(), mode, dialFreqHz });
+    const decode = createDecode({
+      ...modemDecode,
+      id: createUuid(),
+      mode,
+      dialFreqHz,
+      snrDb: Math.round(modemDecode.snrDb),
+      dtSec: Math.round(modemDecode.dtSec * 10) / 10,
+      freqHz: Math.round(modemDecode.freqHz),
+    });
     const slot = this.findSlot(decode.slotStartMs);
     const isOwnEcho =
       decode.fromCall === this.dependencies.profile.getProfile().callsign ||

@@ -1,7 +1,7 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { TX_START_DELAY_MS } from '@core/slot';
 import { canStartInSlot, findTransmitSlot, LATEST_START_MS } from '@core/transmitRules';
+import { TRANSMIT_START_MS } from '@modem/mode';
 import type { CancelTimer } from '@platform/Clock';
 
 import type { ProfileService } from '../ProfileService';
@@ -71,6 +71,9 @@ export class SlotScheduler {
     if (attempt?.request === request && !attempt.isOnAir) {
       return { text, parity, slotStartMs: attempt.transmission.slotStartMs };
     }
+    if (attempt?.request === request && request.isLastRepetition?.()) {
+      return null;
+    }
     const { clock, profile } = this.dependencies;
     const nowMs = Math.max(clock.getNowMs(), request.slotStartMs ?? 0);
     const { defaultMode } = profile.getProfile();
@@ -137,7 +140,7 @@ export class SlotScheduler {
     this.attempt = attempt;
     transmitter.start({
       synthesis: { mode, freqHz, content: { kind: 'message', text, isFreeText, leadToneMs } },
-      dueMs: slotMonotonicMs + TX_START_DELAY_MS,
+      dueMs: slotMonotonicMs + TRANSMIT_START_MS,
       deadlineMs: slotMonotonicMs + LATEST_START_MS[mode] + LATE_PREPARATION_MS,
       onStart: () => this.handleStart(attempt),
       onEnd: () => this.handleEnd(attempt),

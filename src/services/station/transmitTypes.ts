@@ -45,6 +45,8 @@ export interface TransmitRequest {
   readonly slotStartMs?: number;
   /** True if a later request may cut the transmission short. */
   readonly isReplaceable: boolean;
+  /** True if the request will be withdrawn once the transmission on air has ended. */
+  isLastRepetition?(): boolean;
   onStart?(): void;
   /** `isComplete` is false if the audio was stopped early. Follows every `onStart`. */
   onEnd?(slotStartMs: number, isComplete: boolean): void;

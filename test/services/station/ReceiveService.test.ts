@@ -18,6 +18,14 @@ describe('the table', () => {
     ]);
   });
 
+  test('rounds the measurements as operators read them', async () => {
+    const station = await startStation();
+
+    await station.hear(0, { message: 'CQ K1ABC', snrDb: -11.6, dtSec: 0.26, freqHz: 747.22 });
+
+    expect(station.getDecodes()).toMatchObject([{ snrDb: -12, dtSec: 0.3, freqHz: 747 }]);
+  });
+
   test('shows a message once however often a slot yields it', async () => {
     const station = await startStation();
 

@@ -56,6 +56,18 @@ describe('as the answerer', () => {
     expect(station.entries).toHaveLength(1);
   });
 
+  test('shows nothing queued while the 73 is on air', async () => {
+    const station = await startStation();
+    await completeAsAnswerer(station);
+
+    await station.advanceToSlot(5, 5000);
+
+    expect(station.transmit.store.getState()).toMatchObject({
+      onAir: { text: 'K1ABC W9XYZ 73' },
+      queued: null,
+    });
+  });
+
   test('logs the calls, grids, frequency, reports and time of the contact', async () => {
     const station = await startStation();
 
