@@ -4,10 +4,10 @@ import logger from '@nozbe/watermelondb/utils/common/logger';
 
 import type { AdapterOptions, DatabaseDriver } from '@platform/DatabaseDriver';
 
-type WriteMethod = 'batch' | 'setLocal' | 'unsafeExecute';
+type WriteMethod = 'batch' | 'setLocal';
 type WriteFunction = (...parameters: unknown[]) => void;
 
-const WRITE_METHODS: readonly WriteMethod[] = ['batch', 'setLocal', 'unsafeExecute'];
+const WRITE_METHODS: readonly WriteMethod[] = ['batch', 'setLocal'];
 
 /** LokiJS in memory. A second app that starts on the same instance finds the first one's data. */
 export class FakeDatabaseDriver implements DatabaseDriver {

@@ -1,4 +1,4 @@
-import { Database, type DatabaseAdapter, Q, type Query } from '@nozbe/watermelondb';
+import { Database } from '@nozbe/watermelondb';
 import type { BatchOperation } from '@nozbe/watermelondb/adapters/type';
 
 import type { LogEntry } from '@appTypes/LogEntry';
@@ -6,7 +6,6 @@ import { ALL_TIME, type LogFilter, type TimeRange } from '@core/log/filter';
 import type { ContactSummary } from '@core/log/LogTotals';
 import type { DatabaseDriver } from '@platform/DatabaseDriver';
 
-import { type Dialect, selectDialect, type SortOrder } from './dialect';
 import {
   convertEntryToRow,
   convertRowToEntry,
@@ -16,7 +15,10 @@ import {
   type LogRow,
   type SummaryRow,
 } from './logRow';
+import { LokiQueryEngine } from './LokiQueryEngine';
+import type { QueryEngine, RowSelection } from './QueryEngine';
 import { LOG_TABLE, migrations, schema } from './schema';
+import { SqliteQueryEngine } from './SqliteQueryEngine';
 
 /**
  * The most entries to pass to one write, and the size of the chunks that a scan delivers. At 1000,
@@ -25,7 +27,6 @@ import { LOG_TABLE, migrations, schema } from './schema';
 export const BATCH_SIZE = 100;
 
 const MANIFEST_KEY = 'manifest';
-const UNLIMITED = Number.MAX_SAFE_INTEGER;
 
 /** One stored value, so that changing it is atomic. */
 export interface LogManifest {
@@ -49,55 +50,48 @@ export interface LogChange {
 
 export type ChunkHandler<Item> = (chunk: Item[]) => void | Promise<void>;
 
-type RowFetcher<Row> = (range: TimeRange, limit: number) => Promise<Row[]>;
-
 function summarizeLiveRows(rows: readonly LogRow[]): ContactSummary[] {
   return rows.filter(row => !row.deleted).map(convertRowToSummary);
 }
 
-function sortRanges({ timeRanges = [ALL_TIME] }: LogFilter): TimeRange[] {
-  return [...timeRanges].sort((left, right) => left.fromMs - right.fromMs);
+/** Returns the time of the last row if more rows may follow it, or null. */
+function findCursorMs(rows: readonly SummaryRow[], limit: number): number | null {
+  return rows.length < limit ? null : rows[rows.length - 1].qso_date_ms;
 }
 
-/**
- * Fetches `limit` rows, plus any that share the last one's time. The next chunk can then start
- * at the adjacent millisecond, and no concurrent write makes it skip or repeat a row.
- */
-async function fetchChunk<Row extends SummaryRow>(
-  fetchRows: RowFetcher<Row>,
-  range: TimeRange,
-  limit: number,
-): Promise<{ rows: Row[]; lastMs: number | null }> {
-  const rows = await fetchRows(range, limit);
-  if (rows.length < limit) {
-    return { rows, lastMs: null };
-  }
-  const lastMs = rows[rows.length - 1].qso_date_ms;
-  const tiedRows = await fetchRows({ fromMs: lastMs, toMs: lastMs }, UNLIMITED);
-  return { rows: rows.filter(row => row.qso_date_ms !== lastMs).concat(tiedRows), lastMs };
+async function createQueryEngine(database: Database): Promise<QueryEngine> {
+  const { adapterType } = database.adapter.underlyingAdapter.constructor as {
+    adapterType?: string;
+  };
+  return adapterType === 'loki'
+    ? LokiQueryEngine.create(database)
+    : new SqliteQueryEngine(database);
+}
+
+async function readManifest(database: Database): Promise<LogManifest> {
+  const text = await database.adapter.getLocal(MANIFEST_KEY);
+  return text ? JSON.parse(text) : { generation: 0 };
 }
 
 /** Reads and writes log entries. Callers serialize their writes and call `flush` after them. */
 export class LogRepository {
-  private readonly database: Database;
-  private readonly dialect: Dialect;
-  private manifest: LogManifest = { generation: 0 };
-
   private constructor(
     private readonly driver: DatabaseDriver,
-    adapter: DatabaseAdapter,
-  ) {
-    this.database = new Database({ adapter, modelClasses: [LogEntryModel] });
-    this.dialect = selectDialect(adapter);
-  }
+    private readonly database: Database,
+    private readonly engine: QueryEngine,
+    private manifest: LogManifest,
+  ) {}
 
   /** Opens the database and applies its migrations. */
   static open(driver: DatabaseDriver): Promise<LogRepository> {
     // After a set-up error an adapter may never answer, so that error rejects directly.
     return new Promise((resolve, reject) => {
       const adapter = driver.createAdapter({ schema, migrations, onSetUpError: reject });
-      const repository = new LogRepository(driver, adapter);
-      repository.loadManifest().then(() => resolve(repository), reject);
+      const database = new Database({ adapter, modelClasses: [LogEntryModel] });
+      Promise.all([createQueryEngine(database), readManifest(database)]).then(
+        ([engine, manifest]) => resolve(new LogRepository(driver, database, engine, manifest)),
+        reject,
+      );
     });
   }
 
@@ -106,47 +100,35 @@ export class LogRepository {
     return (await this.findRows(ids)).map(convertRowToEntry);
   }
 
-  async countEntries(filter: LogFilter): Promise<number> {
-    const counts = await Promise.all(
-      sortRanges(filter).map(range => this.createQuery(filter, range).fetchCount()),
-    );
-    return counts.reduce((total, count) => total + count, 0);
+  countEntries(filter: LogFilter): Promise<number> {
+    return this.engine.countRows(this.createSelection(filter, ALL_TIME));
   }
 
   /** Returns about `limit` entries at or before `maxDateMs`, newest first. */
   async fetchPage(filter: LogFilter, limit: number, maxDateMs = ALL_TIME.toMs): Promise<LogPage> {
-    const fetchRows = this.createRowFetcher(filter, 'desc');
-    const ranges = sortRanges(filter).filter(range => range.fromMs <= maxDateMs);
-    let entries: LogEntry[] = [];
-    for (const { fromMs, toMs } of ranges.reverse()) {
-      const range = { fromMs, toMs: Math.min(toMs, maxDateMs) };
-      const { rows, lastMs } = await fetchChunk(fetchRows, range, limit - entries.length);
-      entries = entries.concat(rows.map(convertRowToEntry));
-      if (lastMs !== null) {
-        return { entries, nextMaxDateMs: lastMs - 1 };
-      }
-    }
-    return { entries, nextMaxDateMs: null };
+    const selection = this.createSelection(filter, { ...ALL_TIME, toMs: maxDateMs });
+    const rows = await this.engine.fetchRows(selection, 'desc', limit);
+    const cursorMs = findCursorMs(rows, limit);
+    return {
+      entries: rows.map(convertRowToEntry),
+      nextMaxDateMs: cursorMs === null ? null : cursorMs - 1,
+    };
   }
 
   /** Passes every matching entry to `onChunk`, oldest first. A rejection ends the scan. */
-  async scanEntries(filter: LogFilter, onChunk: ChunkHandler<LogEntry>): Promise<void> {
-    const fetchRows = this.createRowFetcher(filter, 'asc');
-    for (const range of sortRanges(filter)) {
-      await this.scanRows(fetchRows, range, rows => onChunk(rows.map(convertRowToEntry)));
-    }
+  scanEntries(filter: LogFilter, onChunk: ChunkHandler<LogEntry>): Promise<void> {
+    return this.scanRows(
+      (range, limit) => this.engine.fetchRows(this.createSelection(filter, range), 'asc', limit),
+      rows => onChunk(rows.map(convertRowToEntry)),
+    );
   }
 
   /** Like `scanEntries` for the whole log, but reads only a few columns. */
   scanSummaries(onChunk: ChunkHandler<ContactSummary>): Promise<void> {
-    const fetchWholeRows = this.createRowFetcher({}, 'asc');
-    const fetchRows: RowFetcher<SummaryRow> = (range, limit) => {
-      const clause = this.dialect.createSummaryClause(this.manifest.generation, range, limit);
-      return clause
-        ? this.database.get(LOG_TABLE).query(clause).unsafeFetchRaw()
-        : fetchWholeRows(range, limit);
-    };
-    return this.scanRows(fetchRows, ALL_TIME, rows => onChunk(rows.map(convertRowToSummary)));
+    return this.scanRows(
+      (range, limit) => this.engine.fetchSummaryRows(this.manifest.generation, range, limit),
+      rows => onChunk(rows.map(convertRowToSummary)),
+    );
   }
 
   /** Adds entries whose ids are new to `generation`, in one transaction. */
@@ -196,59 +178,36 @@ export class LogRepository {
 
   /** Removes the rows that a restore replaced, or wrote without committing. */
   deleteInactiveGenerations(): Promise<void> {
-    return this.database.adapter.unsafeExecute(
-      this.dialect.createDeleteOperation(this.manifest.generation),
-    );
-  }
-
-  private async loadManifest(): Promise<void> {
-    const text = await this.database.adapter.getLocal(MANIFEST_KEY);
-    if (text) {
-      this.manifest = JSON.parse(text);
-    }
+    return this.engine.deleteOtherGenerations(this.manifest.generation);
   }
 
   private findRows(ids: readonly string[]): Promise<LogRow[]> {
-    const rowIds = ids.map(id => getRowId(id, this.manifest.generation));
-    return this.database
-      .get(LOG_TABLE)
-      .query(Q.where('id', Q.oneOf(rowIds)))
-      .unsafeFetchRaw();
+    return this.engine.findRows(ids.map(id => getRowId(id, this.manifest.generation)));
   }
 
-  private createQuery(filter: LogFilter, range: TimeRange): Query<LogEntryModel> {
-    const { terms = [], band, qrzUploaded, includeDeleted } = filter;
-    // LokiJS uses an index for the first condition only, and applies the others in this order.
-    const conditions = [
-      Q.where('qso_date_ms', Q.between(range.fromMs, range.toMs)),
-      ...terms.map(term => Q.where('search_text', Q.includes(term))),
-      ...(band === undefined ? [] : [Q.where('band', band)]),
-      ...(qrzUploaded === undefined ? [] : [Q.where('qrz_uploaded', qrzUploaded)]),
-      ...(includeDeleted ? [] : [Q.where('deleted', false)]),
-      Q.where('generation', this.manifest.generation),
-    ];
-    return this.database.get<LogEntryModel>(LOG_TABLE).query(conditions);
-  }
-
-  private createRowFetcher(filter: LogFilter, order: SortOrder): RowFetcher<LogRow> {
-    return (range, limit) =>
-      this.createQuery(filter, range)
-        .extend(this.dialect.createOrderClauses(order, limit))
-        .unsafeFetchRaw();
+  /** Returns the part of `filter` that lies inside `bounds`. */
+  private createSelection(filter: LogFilter, bounds: TimeRange): RowSelection {
+    const timeRanges = (filter.timeRanges ?? [ALL_TIME])
+      .map(({ fromMs, toMs }) => ({
+        fromMs: Math.max(fromMs, bounds.fromMs),
+        toMs: Math.min(toMs, bounds.toMs),
+      }))
+      .filter(range => range.fromMs <= range.toMs)
+      .sort((left, right) => left.fromMs - right.fromMs);
+    return { ...filter, timeRanges, generation: this.manifest.generation };
   }
 
   private async scanRows<Row extends SummaryRow>(
-    fetchRows: RowFetcher<Row>,
-    { fromMs, toMs }: TimeRange,
+    fetchRows: (range: TimeRange, limit: number) => Promise<Row[]>,
     onChunk: ChunkHandler<Row>,
   ): Promise<void> {
-    for (let startMs = fromMs; startMs <= toMs;) {
-      const range = { fromMs: startMs, toMs };
-      const { rows, lastMs } = await fetchChunk(fetchRows, range, this.dialect.scanRowCount);
+    const limit = this.engine.scanRowCount;
+    for (let fromMs = ALL_TIME.fromMs; fromMs <= ALL_TIME.toMs;) {
+      const rows = await fetchRows({ ...ALL_TIME, fromMs }, limit);
       for (let offset = 0; offset < rows.length; offset += BATCH_SIZE) {
         await onChunk(rows.slice(offset, offset + BATCH_SIZE));
       }
-      startMs = (lastMs ?? toMs) + 1;
+      fromMs = (findCursorMs(rows, limit) ?? ALL_TIME.toMs) + 1;
     }
   }
 }

@@ -20,7 +20,7 @@ export const schema = appSchema({
         { name: 'band', type: 'string' },
         { name: 'freq_mhz', type: 'number', isOptional: true },
         { name: 'mode', type: 'string' },
-        { name: 'qso_date_ms', type: 'number', isIndexed: true },
+        { name: 'qso_date_ms', type: 'number' },
         { name: 'rst_sent', type: 'string' },
         { name: 'rst_rcvd', type: 'string' },
         { name: 'my_call', type: 'string' },

@@ -8,6 +8,8 @@ const MAX_VALUE_LENGTH = 65_536;
 const MAX_TAG_LENGTH = 128;
 const MAX_CACHED_TAG_COUNT = 10_000;
 const DIGITS = /^\d+$/;
+/** A value without these has the same length in every convention, and holds no part of a tag. */
+const SPECIAL_CHARACTER = /[^ -;=-~]/;
 const LINE_BREAKS = /\r\n|\r|\n/g;
 
 export interface AdifRecord {
@@ -99,15 +101,17 @@ export class AdifParser {
       this.isDamaged = true;
       return start;
     }
-    const end = this.locateValueEnd(text, start, length);
+    let end = start + length;
+    let value = text.slice(start, end);
+    if (SPECIAL_CHARACTER.test(value)) {
+      end = this.locateValueEnd(text, start, length);
+      value = text.slice(start, end).replace(LINE_BREAKS, '\r\n');
+    }
     if (end >= text.length && length > 0) {
       this.isDamaged = true;
       return start;
     }
-    let value = text.slice(start, end).trim();
-    if (value.includes('\n') || value.includes('\r')) {
-      value = value.replace(LINE_BREAKS, '\r\n');
-    }
+    value = value.trim();
     if (value !== '') {
       if (name === 'CALL' && (this.fields.CALL ?? value) !== value) {
         this.isDamaged = true;

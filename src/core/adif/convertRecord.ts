@@ -10,11 +10,10 @@ export type InvalidRecordReason = 'noCallsign' | 'invalidDate' | 'invalidTime' |
 
 export type ImportedContact = Omit<LogEntry, 'id' | 'updatedAtMs' | 'deleted'>;
 
-/** Fields that become properties of the entry, and header fields of a file that lacks `<EOH>`. */
+/** Fields that become properties of the entry. */
 const CONSUMED_FIELDS = new Set([
   ...['CALL', 'GRIDSQUARE', 'BAND', 'FREQ', 'MODE', 'SUBMODE', 'QSO_DATE', 'TIME_ON'],
   ...['RST_SENT', 'RST_RCVD', 'STATION_CALLSIGN', 'MY_GRIDSQUARE', 'COMMENT'],
-  ...['ADIF_VER', 'PROGRAMID', 'PROGRAMVERSION', 'CREATED_TIMESTAMP'],
 ]);
 
 /** Other numeric fields that some programs write with the system's decimal comma. */
