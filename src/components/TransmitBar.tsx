@@ -46,8 +46,11 @@ function useTransmitStatus(): { label: string; color: ColorName } {
   if (blocker) {
     return { label: BLOCKER_LABELS[blocker], color: 'mention' };
   }
-  const countdown = formatCountdown(transmit.getWatchdogRemainingMs());
-  return { label: `Watchdog in ${countdown}`, color: 'textSecondary' };
+  const remainingMs = transmit.getWatchdogRemainingMs();
+  if (remainingMs === 0) {
+    return { label: 'Paused until you tap', color: 'mention' };
+  }
+  return { label: `Watchdog in ${formatCountdown(remainingMs)}`, color: 'textSecondary' };
 }
 
 interface TransmitBarProps {

@@ -2,9 +2,6 @@ import { type Mode, MODE_PARAMETERS } from '@modem/mode';
 
 export type Parity = 'even' | 'odd';
 
-/** A transmission starts this long after the start of its slot. */
-export const TX_START_DELAY_MS = 500;
-
 export function getSlotDurationMs(mode: Mode): number {
   return MODE_PARAMETERS[mode].slotMs;
 }
