@@ -1,5 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
+import { QrzUploadSheet } from '@app/Pro/Qrz/QrzUploadSheet';
+import { useQrzMenuItem } from '@app/Pro/Qrz/useQrzMenuItem';
 import { IconButton } from '@components/IconButton';
 import { type MenuItem, MenuSheet } from '@components/MenuSheet';
 import { useServices } from '@hooks/useServices';
@@ -9,8 +11,9 @@ import { TransferSheet } from './TransferSheet';
 /** The menu button, and the sheets of the actions that it offers. */
 export function LogMenu(): ReactElement {
   const { logTransfer } = useServices();
-  const [openSheet, setOpenSheet] = useState<'menu' | 'export' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'export' | 'qrz' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
+  const qrzItem = useQrzMenuItem(() => setOpenSheet('qrz'));
 
   const items: MenuItem[] = [
     {
@@ -37,6 +40,7 @@ export function LogMenu(): ReactElement {
       subtitle: 'Replace your log and settings from a backup',
       onPress: () => void logTransfer.prepareRestore(),
     },
+    qrzItem,
   ];
 
   return (
@@ -44,6 +48,7 @@ export function LogMenu(): ReactElement {
       <IconButton icon="more" label="Log menu" size={26} onPress={() => setOpenSheet('menu')} />
       <MenuSheet isVisible={openSheet === 'menu'} title="Log" items={items} onClose={closeSheet} />
       <TransferSheet isChoosingScope={openSheet === 'export'} onCloseScope={closeSheet} />
+      <QrzUploadSheet isVisible={openSheet === 'qrz'} onClose={closeSheet} />
     </>
   );
 }

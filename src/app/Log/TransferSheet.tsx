@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { ExportScopes } from '@app/Pro/ExportScopes';
+import { RestoreSyncNotice } from '@app/Pro/RestoreSyncNotice';
 import { Banner } from '@components/Banner';
 import { Button } from '@components/Button';
 import { ProgressBar } from '@components/ProgressBar';
 import { Sheet } from '@components/Sheet';
 import { Text } from '@components/Text';
-import type { LogFilter } from '@core/log/filter';
 import { useServices } from '@hooks/useServices';
 import type { TransferKind } from '@services/log/LogTransferService';
 import { formatCount } from '@utils/format';
 
-import { ExportScopes } from './ExportScopes';
 import { ImportResult } from './ImportResult';
 import { RestorePreview } from './RestorePreview';
 
@@ -41,16 +41,11 @@ export function TransferSheet({ isChoosingScope, onCloseScope }: TransferSheetPr
   const dismiss = (): void => logTransfer.dismissResult();
   const doneButton = <Button label="Done" isLarge onPress={dismiss} />;
 
-  function startExport(filter: LogFilter): void {
-    void logTransfer.exportAdif(filter);
-    onCloseScope();
-  }
-
   switch (state.status) {
     case 'idle':
       return (
         <Sheet isVisible={isChoosingScope} title="Export ADIF" onClose={onCloseScope}>
-          <ExportScopes onExport={startExport} />
+          <ExportScopes onClose={onCloseScope} />
         </Sheet>
       );
     case 'running':
@@ -98,6 +93,7 @@ export function TransferSheet({ isChoosingScope, onCloseScope }: TransferSheetPr
       return (
         <Sheet isVisible title="Restore this backup?" onClose={dismiss}>
           <RestorePreview backup={state.backup} currentCount={state.currentCount} />
+          <RestoreSyncNotice />
           <Button
             label="Replace log and settings"
             variant="danger"

@@ -7,7 +7,7 @@ import { useServices } from '@hooks/useServices';
 import { StepperRow } from './StepperRow';
 
 interface SettingStepperProps {
-  readonly setting: 'maxTxCycles' | 'voxLeadMs' | 'watchdogMin';
+  readonly setting: 'loopIntervalSlots' | 'maxTxCycles' | 'voxLeadMs' | 'watchdogMin';
   readonly title: string;
   readonly step?: number;
   readonly formatValue?: (value: number) => string;

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { CommunitySettingsSection } from '@app/Community/CommunitySettingsSection';
+import { ProSettingsSection } from '@app/Pro/ProSettingsSection';
 import { ListRow } from '@components/ListRow';
 import { Screen } from '@components/Screen';
 import { Section } from '@components/Section';
@@ -23,6 +24,7 @@ export function SettingsListScreen(): ReactElement {
         <TxSafetySection />
         <OperatingSection />
         <CommunitySettingsSection />
+        <ProSettingsSection />
         <DisplaySection />
         <HelpSection />
       </SettingsPage>

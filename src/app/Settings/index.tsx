@@ -1,6 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { CloudSyncScreen } from '@app/Pro/CloudSyncScreen';
+import { MessageLoopScreen } from '@app/Pro/MessageLoopScreen';
+import { QrzScreen } from '@app/Pro/Qrz/QrzScreen';
 import { useStackScreenOptions } from '@hooks/useStackScreenOptions';
 
 import { AboutScreen } from './AboutScreen';
@@ -49,6 +52,17 @@ export function SettingsStack(): ReactElement {
         name="TimeServer"
         component={TimeServerScreen}
         options={{ title: 'Time server' }}
+      />
+      <Stack.Screen
+        name="MessageLoop"
+        component={MessageLoopScreen}
+        options={{ title: 'Message loop' }}
+      />
+      <Stack.Screen name="Qrz" component={QrzScreen} options={{ title: 'QRZ Logbook' }} />
+      <Stack.Screen
+        name="CloudSync"
+        component={CloudSyncScreen}
+        options={{ title: 'iCloud sync' }}
       />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="Licenses" component={LicensesScreen} options={{ title: 'Licences' }} />

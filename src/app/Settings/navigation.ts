@@ -11,6 +11,9 @@ export type SettingsParamList = {
   CallingCq: undefined;
   Clock: undefined;
   TimeServer: undefined;
+  MessageLoop: undefined;
+  Qrz: undefined;
+  CloudSync: undefined;
   About: undefined;
   Licenses: undefined;
   License: { name: string };

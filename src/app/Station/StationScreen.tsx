@@ -2,6 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AutomationBanner } from '@app/Pro/AutomationBanner';
 import { WaterfallPanel } from '@app/Waterfall';
 import { Screen } from '@components/Screen';
 import { StationHeader } from '@components/StationHeader';
@@ -23,6 +24,7 @@ export function StationScreen({ navigation }: StationScreenProps): ReactElement 
     <Screen>
       <StationHeader />
       <StationBanners />
+      <AutomationBanner />
       <View style={[styles.panels, isWide && styles.widePanels]}>
         <DecodeTable onOpenHistory={() => navigation.navigate('History')} />
         <View style={isWide && styles.sidePanel}>

@@ -1,0 +1,219 @@
+import { z } from 'zod';
+
+import type { LogEntry } from '@appTypes/LogEntry';
+import { isNewerLine, mergeEntry } from '@core/sync/merge';
+import { formatSyncLine, isSyncFileName, parseSyncLine, SYNC_HEADER } from '@core/sync/syncFile';
+import { BATCH_SIZE, type LogRepository } from '@database/LogRepository';
+import type { CloudFile, CloudStore } from '@platform/CloudStore';
+import type { Platform } from '@platform/Platform';
+
+import { type Job, JobCancelledError } from '../../log/Job';
+import type { LogDatabase } from '../../log/LogDatabase';
+import { StoredValue } from '../../StoredValue';
+import {
+  type CloudChanges,
+  type FileCursor,
+  type FileCursors,
+  type FileProblem,
+  readCloudChanges,
+} from './readCloudChanges';
+import { SyncIdentity } from './SyncIdentity';
+
+/** Files in these states are expected to become complete. */
+const TRANSIENT_PROBLEMS: readonly FileProblem[] = ['downloading', 'incomplete'];
+
+interface SyncPass extends CloudChanges {
+  readonly job: Job;
+  /** The generation of the log when the pass began. A restore raises it. */
+  readonly generation: number;
+  /** The log was restored, and has not yet been merged with every file. */
+  readonly isRestored: boolean;
+  readonly outgoingLines: string[];
+}
+
+async function forEachBatch<Item>(
+  items: readonly Item[],
+  job: Job,
+  onBatch: (batch: Item[]) => Promise<void>,
+): Promise<void> {
+  for (let start = 0; start < items.length; start += BATCH_SIZE) {
+    await job.passCheckpoint();
+    await onBatch(items.slice(start, start + BATCH_SIZE));
+  }
+}
+
+/**
+ * Merges the log with the cloud's append-only files. The first pass compares every entry with
+ * every file, so nothing depends on state from an earlier launch. Later passes handle changes only.
+ */
+export class LogSynchronizer {
+  private readonly identity: SyncIdentity;
+  private readonly mergedGeneration: StoredValue<number>;
+  private readonly changedIds = new Set<string>();
+  private lastPass: { cursors: FileCursors; generation: number } | null = null;
+  private isEmittingMerge = false;
+
+  constructor(
+    private readonly cloudStore: CloudStore,
+    private readonly database: LogDatabase,
+    platform: Pick<Platform, 'keyValueStore' | 'secureStore'>,
+  ) {
+    this.identity = new SyncIdentity(platform);
+    this.mergedGeneration = new StoredValue(platform.keyValueStore, {
+      key: 'syncMergedGeneration',
+      version: 1,
+      schema: z.number(),
+    });
+  }
+
+  /** Returns false, and records nothing, if the write was a merge of remote versions. */
+  recordChanges(ids: readonly string[]): boolean {
+    if (!this.isEmittingMerge) {
+      ids.forEach(id => this.changedIds.add(id));
+    }
+    return !this.isEmittingMerge;
+  }
+
+  /** Runs one pass, and resolves with the problem of each file that has one. Calls must not overlap. */
+  async synchronize(job: Job): Promise<FileProblem[]> {
+    const files = await this.listFiles();
+    const repository = await this.database.getRepository();
+    const { generation } = repository.getManifest();
+    const previous = this.lastPass?.generation === generation ? this.lastPass.cursors : null;
+    const changedIds = [...this.changedIds];
+    // If this pass fails, the next one compares everything.
+    this.lastPass = null;
+    this.changedIds.clear();
+
+    const changes = await readCloudChanges(this.cloudStore, files, previous ?? new Map(), job);
+    if (changes.hasLostLines) {
+      return this.synchronize(job);
+    }
+    const isRestored = generation !== ((await this.mergedGeneration.read()) ?? 0);
+    const pass: SyncPass = { ...changes, job, generation, isRestored, outgoingLines: [] };
+    await this.compareLocalEntries(pass, repository, previous ? changedIds : null);
+    await this.mergeRemoteLines(pass);
+    const isPublished = await this.publishLines(pass);
+
+    const problems = [...pass.cursors.values()].flatMap(cursor => cursor.problem ?? []);
+    if (isRestored && !problems.some(problem => TRANSIENT_PROBLEMS.includes(problem))) {
+      await this.mergedGeneration.write(generation);
+    }
+    this.lastPass = isPublished ? { cursors: pass.cursors, generation } : null;
+    return problems;
+  }
+
+  private async listFiles(): Promise<CloudFile[]> {
+    return (await this.cloudStore.listFiles()).filter(file => isSyncFileName(file.name));
+  }
+
+  /** Leaves in `pass.lines` only the lines to merge. With `ids` null, compares the whole log. */
+  private compareLocalEntries(
+    { lines, outgoingLines, job }: SyncPass,
+    repository: LogRepository,
+    ids: readonly string[] | null,
+  ): Promise<void> {
+    function compareEntries(entries: readonly LogEntry[]): Promise<void> {
+      for (const entry of entries) {
+        const localLine = formatSyncLine(entry);
+        const remoteLine = lines.get(entry.id);
+        if (isNewerLine(localLine, remoteLine)) {
+          outgoingLines.push(localLine);
+          lines.delete(entry.id);
+        } else if (localLine === remoteLine) {
+          lines.delete(entry.id);
+        }
+      }
+      return job.passCheckpoint();
+    }
+
+    return ids
+      ? forEachBatch(ids, job, batch => repository.findEntries(batch).then(compareEntries))
+      : repository.scanEntries({ includeDeleted: true }, compareEntries);
+  }
+
+  private async mergeRemoteLines(pass: SyncPass): Promise<void> {
+    if (pass.lines.size === 0) {
+      return;
+    }
+    try {
+      await forEachBatch([...pass.lines.values()], pass.job, lines => {
+        const entries = lines.flatMap(line => parseSyncLine(line) ?? []);
+        return this.database.runExclusive(repository => this.mergeBatch(pass, repository, entries));
+      });
+    } finally {
+      await this.database.flush();
+    }
+  }
+
+  /** Reads the local versions again, because the user can edit or restore during a pass. */
+  private async mergeBatch(
+    { generation, isRestored, outgoingLines }: SyncPass,
+    repository: LogRepository,
+    remoteEntries: readonly LogEntry[],
+  ): Promise<void> {
+    if (repository.getManifest().generation !== generation) {
+      throw new JobCancelledError(`A restore replaced generation ${generation}`);
+    }
+    const localEntries = await repository.findEntries(remoteEntries.map(entry => entry.id));
+    const localEntriesById = new Map(localEntries.map(entry => [entry.id, entry]));
+    const mergedEntries: LogEntry[] = [];
+    for (const remote of remoteEntries) {
+      const merged = mergeEntry(localEntriesById.get(remote.id), remote, isRestored);
+      if (merged) {
+        mergedEntries.push(merged);
+      }
+      if (merged && merged !== remote) {
+        outgoingLines.push(formatSyncLine(merged));
+      }
+    }
+    if (mergedEntries.length > 0) {
+      const change = await repository.upsertEntries(mergedEntries);
+      this.isEmittingMerge = true;
+      try {
+        this.database.events.emit('changed', change);
+      } finally {
+        this.isEmittingMerge = false;
+      }
+    }
+  }
+
+  /** Resolves with false if this device's file has to be downloaded first. */
+  private async publishLines({ cursors, outgoingLines, job }: SyncPass): Promise<boolean> {
+    if (outgoingLines.length === 0) {
+      return true;
+    }
+    const ownName = await this.identity.readFileName();
+    const ownCursor = ownName ? cursors.get(ownName) : undefined;
+    if (ownCursor?.problem === 'downloading') {
+      return false;
+    }
+    const text = `${outgoingLines.join('\n')}\n`;
+    const lastLine = outgoingLines[outgoingLines.length - 1];
+    await job.passCheckpoint();
+
+    if (ownName && ownCursor?.problem === null) {
+      await this.cloudStore.appendFile(ownName, text);
+      cursors.set(
+        ownName,
+        await this.createCursor(ownName, ownCursor.offset + text.length, lastLine),
+      );
+    } else if (ownName && ownCursor?.problem === 'incomplete' && ownCursor.offset > 0) {
+      // The line break ends the partial line, which readers skip. The next pass reads the rest.
+      await this.cloudStore.appendFile(ownName, `\n${text}`);
+      cursors.set(ownName, { ...ownCursor, revision: null, problem: null });
+    } else {
+      // A file that is missing or unreadable here may be intact elsewhere, so it is not replaced.
+      const name = await this.identity.createFileName();
+      await this.cloudStore.writeFile(name, SYNC_HEADER + text);
+      cursors.set(name, await this.createCursor(name, SYNC_HEADER.length + text.length, lastLine));
+    }
+    return true;
+  }
+
+  /** Marks a file that was just written as merged, so that the next pass does not read it. */
+  private async createCursor(name: string, offset: number, lastLine: string): Promise<FileCursor> {
+    const revision = (await this.listFiles()).find(file => file.name === name)?.revision ?? null;
+    return { revision, offset, lastLine, problem: null };
+  }
+}
