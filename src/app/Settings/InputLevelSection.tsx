@@ -19,7 +19,12 @@ const SEGMENT_LEVELS_DBFS = Array.from(
 
 const ASSESSMENTS = {
   stopped: { title: 'Not receiving', color: 'textSecondary', text: 'The input is not running.' },
-  good: { title: 'Level is good', color: 'accent', text: 'Band noise should light about half.' },
+  onAir: { title: 'Transmitting', color: 'textSecondary', text: 'Set the level while receiving.' },
+  good: {
+    title: 'Level is good',
+    color: 'accent',
+    text: 'Aim for half to three quarters of the bar.',
+  },
   silence: {
     title: 'Too quiet',
     color: 'mention',
@@ -34,14 +39,16 @@ const ASSESSMENTS = {
 
 export function InputLevelSection(): ReactElement {
   const styles = useStyles();
-  const { levelStore } = useServices().audio;
+  const { audio, transmit } = useServices();
   const isFocused = useIsFocused();
   // The page stays mounted behind other tabs, where it must not render six times a second.
-  const levelDbfs = useStore(levelStore, ({ rmsDbfs }) =>
+  const levelDbfs = useStore(audio.levelStore, ({ rmsDbfs }) =>
     isFocused && rmsDbfs !== null ? Math.round(rmsDbfs) : null,
   );
-  const advice = useStore(levelStore, state => state.advice);
-  const assessment = levelDbfs === null ? 'stopped' : (advice ?? 'good');
+  const advice = useStore(audio.levelStore, state => state.advice);
+  const isOnAir = useStore(transmit.store, state => state.onAir !== null || state.isTestToneOn);
+  const runningAssessment = isOnAir ? 'onAir' : (advice ?? 'good');
+  const assessment = levelDbfs === null ? 'stopped' : runningAssessment;
   const { title, color, text } = ASSESSMENTS[assessment];
   const litStyle = { backgroundColor: useColors()[color] };
 

@@ -66,11 +66,12 @@ export function WaterfallControls(): ReactElement {
   const { waterfall } = useServices();
   const txFreqHz = useSetting('txFreqHz');
   const [isAdjusting, setIsAdjusting] = useState(false);
-  const [search, setSearch] = useState<ClearSearchResult | null>(null);
+  const [lastSearch, setLastSearch] = useState<ClearSearchResult | null>(null);
   useEffect(
-    () => (search ? clock.startTimer(() => setSearch(null), RESULT_TIMEOUT_MS) : undefined),
-    [clock, search],
+    () => (lastSearch ? clock.startTimer(() => setLastSearch(null), RESULT_TIMEOUT_MS) : undefined),
+    [clock, lastSearch],
   );
+  const search = lastSearch?.txFreqHz === txFreqHz ? lastSearch : null;
   const isClear = search?.outcome === 'moved' || search?.outcome === 'alreadyClear';
   const resultColor = isClear ? 'accent' : 'mention';
 
@@ -86,16 +87,13 @@ export function WaterfallControls(): ReactElement {
           minimum={MIN_TX_FREQ_HZ}
           maximum={MAX_TX_FREQ_HZ}
           step={FREQ_STEP_HZ}
-          onChange={freqHz => {
-            setSearch(null);
-            waterfall.setTxFreq(freqHz);
-          }}
+          onChange={freqHz => waterfall.setTxFreq(freqHz)}
         />
         <Button
           label="Find clear"
           variant="secondary"
           maxFontScale={MAX_BAR_FONT_SCALE}
-          onPress={() => setSearch(waterfall.selectClearFrequency())}
+          onPress={() => setLastSearch(waterfall.selectClearFrequency())}
           style={styles.findClear}
         />
         <IconButton

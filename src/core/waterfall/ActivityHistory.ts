@@ -1,8 +1,8 @@
 import type { Decode } from '@appTypes/Decode';
-import { type Mode, MODE_PARAMETERS } from '@modem/mode';
+import { type Mode, MODE_PARAMETERS, TRANSMIT_START_MS } from '@modem/mode';
 import { SPECTRUM_BIN_COUNT, SPECTRUM_ROW_INTERVAL_MS } from '@modem/worker/protocol';
 
-import { getSlotParity, getSlotStartMs, type Parity, TX_START_DELAY_MS } from '../slot';
+import { getSlotParity, getSlotStartMs, type Parity } from '../slot';
 import type { SlotActivity } from './findClearFrequency';
 
 interface SlotRecord {
@@ -29,7 +29,7 @@ export class ActivityHistory {
   addRow(levels: Uint8Array, timeMs: number): void {
     const slotStartMs = getSlotStartMs(timeMs, this.mode);
     const record = this.findRecord(slotStartMs) ?? this.startSlot(slotStartMs);
-    const signalTimeMs = timeMs - slotStartMs - TX_START_DELAY_MS;
+    const signalTimeMs = timeMs - slotStartMs - TRANSMIT_START_MS;
     if (signalTimeMs < 0 || signalTimeMs > MODE_PARAMETERS[this.mode].durationMs) {
       return;
     }

@@ -26,6 +26,8 @@ export interface ClearSearchResult {
   /** `quietest`: no frequency was free. `unheard`: no slot of `parity` was received recently. */
   readonly outcome: 'moved' | 'alreadyClear' | 'quietest' | 'unheard';
   readonly parity: Parity;
+  /** The transmit frequency after the search. */
+  readonly txFreqHz: number;
 }
 
 interface WaterfallDependencies {
@@ -91,13 +93,14 @@ export class WaterfallService implements Service {
     const slots = this.activity.getActivity(parity, station.clock.getNowMs());
     const result = findClearFrequency({ slots, mode, currentFreqHz });
     if (!result) {
-      return { outcome: 'unheard', parity };
+      return { outcome: 'unheard', parity, txFreqHz: currentFreqHz };
     }
-    this.setTxFreq(result.freqHz);
+    const txFreqHz = result.freqHz;
+    this.setTxFreq(txFreqHz);
     if (!result.isClear) {
-      return { outcome: 'quietest', parity };
+      return { outcome: 'quietest', parity, txFreqHz };
     }
-    return { outcome: result.freqHz === currentFreqHz ? 'alreadyClear' : 'moved', parity };
+    return { outcome: txFreqHz === currentFreqHz ? 'alreadyClear' : 'moved', parity, txFreqHz };
   }
 
   private getTransmitParity(): Parity {

@@ -68,6 +68,15 @@ test('Find clear asks for a slot of listening when it has none', async () => {
   expect(screen.getByText('Listen to one whole even slot, then try again.')).toBeOnTheScreen();
 });
 
+test('removes the result of Find clear when the transmit frequency changes', async () => {
+  const { user } = await openWaterfall();
+  await user.press(screen.getByRole('button', { name: 'Find clear' }));
+
+  await fireGesture('waterfall-tap', 120);
+
+  expect(screen.getByText(/^Tap to set transmit/)).toBeOnTheScreen();
+});
+
 test('labels a slot with its time and a decoded station with its callsign', async () => {
   const { platform } = await openWaterfall();
   act(() => Array.from({ length: 80 }).forEach(() => platform.decoderHost.emitSpectrum()));
