@@ -24,8 +24,25 @@ export interface StationServices {
   readonly qso: QsoService;
 }
 
+export type StationPlatform = Pick<
+  Platform,
+  | 'audioDevices'
+  | 'audioInput'
+  | 'audioOutput'
+  | 'clock'
+  | 'decoderHost'
+  | 'defaultNtpHost'
+  | 'getRandom'
+  | 'keyValueStore'
+  | 'lifecycle'
+  | 'microphonePermission'
+  | 'network'
+  | 'udpClient'
+  | 'wakeLock'
+>;
+
 export interface StationDependencies {
-  readonly platform: Platform;
+  readonly platform: StationPlatform;
   readonly profile: ProfileService;
   readonly log: Pick<QsoDependencies, 'logbook'>;
 }
