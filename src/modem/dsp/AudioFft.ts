@@ -34,7 +34,9 @@ export class AudioFft {
     for (let phase = this.phaseCount - 1; phase >= 0; phase -= 2) {
       this.componentFft.input.fill(0);
       this.loadComponent(audio, first, end, phase);
-      if (phase + 1 < this.phaseCount) this.loadComponent(audio, first, end, phase + 1);
+      if (phase + 1 < this.phaseCount) {
+        this.loadComponent(audio, first, end, phase + 1);
+      }
       this.componentFft.transformInput();
       this.accumulatePair();
       yield;

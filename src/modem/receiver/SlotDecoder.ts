@@ -93,7 +93,9 @@ export class SlotDecoder {
     const { plan, partnerTargets } = input;
     yield* spectrum.appendAudio(input.audio);
     const receivedCount = spectrum.countReceivedSamples(0, spectrum.endSample);
-    if (receivedCount < MIN_RECEIVED_FRAME_FRACTION * this.getFrameSamples()) return;
+    if (receivedCount < MIN_RECEIVED_FRAME_FRACTION * this.getFrameSamples()) {
+      return;
+    }
     this.priors.informed.addTemplates(input.templates);
     yield* this.searchTargets(partnerTargets);
     yield* this.extendSubtractions();
@@ -101,10 +103,16 @@ export class SlotDecoder {
     for (const [index, pass] of plan.passes.entries()) {
       const previousCount = this.signals.length;
       yield* this.runPass(pass, input.priorityFreqHz, index === plan.passes.length - 1);
-      if (plan.name === 'final' && index === 0) yield* this.searchTargets(input.predictedTargets);
-      if (this.signals.length === previousCount && pass.hasRetries) break;
+      if (plan.name === 'final' && index === 0) {
+        yield* this.searchTargets(input.predictedTargets);
+      }
+      if (this.signals.length === previousCount && pass.hasRetries) {
+        break;
+      }
     }
-    if (this.signals.length > initialCount) yield* this.searchTargets(partnerTargets);
+    if (this.signals.length > initialCount) {
+      yield* this.searchTargets(partnerTargets);
+    }
   }
 
   private getFrameSamples(): number {
@@ -113,10 +121,16 @@ export class SlotDecoder {
 
   private *searchTargets(targets: readonly SearchTarget[]): Steps {
     for (const target of targets) {
-      if (!(target.freqHz >= MIN_FREQ_HZ / 2 && target.freqHz <= MAX_FREQ_HZ)) continue;
-      if (this.signals.some(({ payload }) => matchesPattern(target.pattern, payload))) continue;
+      if (!(target.freqHz >= MIN_FREQ_HZ / 2 && target.freqHz <= MAX_FREQ_HZ)) {
+        continue;
+      }
+      if (this.signals.some(({ payload }) => matchesPattern(target.pattern, payload))) {
+        continue;
+      }
       const detection = yield* this.candidateDecoder.decodeTarget(target, this.priors);
-      if (detection) this.acceptDetection(detection);
+      if (detection) {
+        this.acceptDetection(detection);
+      }
       yield;
     }
   }
@@ -134,7 +148,9 @@ export class SlotDecoder {
         signal => signal.signalPower > STRONG_SIGNAL_TO_NOISE_RATIO,
       );
       const isLastChance = isLastPass && pass.hasRetries;
-      if ((isStale && !isLastChance) || this.hasFailedAlready(candidate, pass)) continue;
+      if ((isStale && !isLastChance) || this.hasFailedAlready(candidate, pass)) {
+        continue;
+      }
       this.failedAttempts.set(candidate.gridIndex, {
         signalCount: signals.length,
         endSample: spectrum.endSample,
@@ -145,7 +161,9 @@ export class SlotDecoder {
         this.priors,
         pass.hasRetries,
       );
-      if (detection) this.acceptDetection(detection);
+      if (detection) {
+        this.acceptDetection(detection);
+      }
       yield;
     }
   }
@@ -170,10 +188,14 @@ export class SlotDecoder {
     const { format, spectrum, priors } = this;
     const { payload, baseBin, isAssisted } = detection;
     const copyCount = this.signals.filter(signal => signal.payload === payload).length;
-    if (copyCount >= MAX_COPY_COUNT) return;
+    if (copyCount >= MAX_COPY_COUNT) {
+      return;
+    }
     const signal = this.subtractor.subtractSignal(detection);
     this.signals.push(signal);
-    if (copyCount > 0) return;
+    if (copyCount > 0) {
+      return;
+    }
     const { general, informed } = predictSameSlot(payload);
     priors.general.addTemplates(general);
     priors.informed.addTemplates(informed);
@@ -189,7 +211,9 @@ export class SlotDecoder {
   /** Subtracts the rest of each signal that was decoded before it had ended. */
   private *extendSubtractions(): Steps {
     for (const [index, signal] of this.signals.entries()) {
-      if (!this.hasNewAudio(signal.alignment.startSample, signal.endSample)) continue;
+      if (!this.hasNewAudio(signal.alignment.startSample, signal.endSample)) {
+        continue;
+      }
       this.signals[index] = this.subtractor.refitSignal(signal);
       yield;
     }
@@ -199,7 +223,9 @@ export class SlotDecoder {
   private *refitOverlappedSignals(): Steps {
     for (const [index, signal] of this.signals.entries()) {
       const firstIndex = Math.max(this.refittedCount, index + 1);
-      if (this.findNeighbors(firstIndex, signal.baseBin, 1).length === 0) continue;
+      if (this.findNeighbors(firstIndex, signal.baseBin, 1).length === 0) {
+        continue;
+      }
       this.signals[index] = this.subtractor.refitSignal(signal);
       yield;
     }

@@ -59,7 +59,9 @@ export class SlotSpectrum {
   *appendAudio(audio: Float32Array): Steps {
     const { audioSamplesPerSample: ratio, receivedCounts, slotFft, bins } = this;
     const endSample = Math.min(Math.floor(audio.length / ratio), this.basebandLength);
-    if (endSample <= this.endSample) return;
+    if (endSample <= this.endSample) {
+      return;
+    }
     for (let sample = this.endSample; sample < endSample; sample++) {
       const hasAudio = hasNonzeroValue(audio, sample * ratio, (sample + 1) * ratio);
       receivedCounts[sample + 1] = receivedCounts[sample] + Number(hasAudio);
@@ -75,7 +77,9 @@ export class SlotSpectrum {
   /** Counts the samples in `first`..`end` - 1 that hold audio; the range may exceed the slot. */
   countReceivedSamples(first: number, end: number): number {
     const { receivedCounts, endSample } = this;
-    if (end <= Math.max(first, 0) || first >= endSample) return 0;
+    if (end <= Math.max(first, 0) || first >= endSample) {
+      return 0;
+    }
     return receivedCounts[Math.min(end, endSample)] - receivedCounts[Math.max(first, 0)];
   }
 
@@ -146,11 +150,15 @@ export class SlotSpectrum {
 
 function hasNonzeroValue(values: Float32Array, first: number, end: number): boolean {
   for (let index = first; index < end; index++) {
-    if (values[index] !== 0) return true;
+    if (values[index] !== 0) {
+      return true;
+    }
   }
   return false;
 }
 
 function addValues(target: Float64Array, values: Float64Array): void {
-  for (let index = 0; index < target.length; index++) target[index] += values[index];
+  for (let index = 0; index < target.length; index++) {
+    target[index] += values[index];
+  }
 }

@@ -92,26 +92,40 @@ export class StreamingReceiver {
   restoreDecodes(decodes: readonly ModemDecode[]): void {
     for (const decode of [...decodes].sort((a, b) => a.slotStartMs - b.slotStartMs)) {
       const payload = packMessage(decode.message);
-      if (payload !== null && !decode.isAssisted) this.history.addMessage({ ...decode, payload });
+      if (payload !== null && !decode.isAssisted) {
+        this.history.addMessage({ ...decode, payload });
+      }
     }
   }
 
   /** Does one bounded step of work, and returns true if more work is waiting. */
   runStep(): boolean {
     const slot = this.slots[0];
-    if (!slot) return false;
+    if (!slot) {
+      return false;
+    }
     const dueIndex = this.getDueStageIndex(slot);
-    if (dueIndex > slot.stageIndex) this.startStage(slot, dueIndex);
-    if (!this.stage) return false;
+    if (dueIndex > slot.stageIndex) {
+      this.startStage(slot, dueIndex);
+    }
+    if (!this.stage) {
+      return false;
+    }
     const { plan, steps, startMs } = this.stage;
     const isDone = steps.next().done;
     const elapsedMs = this.getTimeMs() - startMs;
     if (plan.name === 'final') {
-      if (elapsedMs >= this.slotMs - plan.dueMs - ON_TIME_MARGIN_MS) this.reportOnTime(slot);
-      if (isDone || elapsedMs >= FINAL_STAGE_SLOT_FRACTION * this.slotMs) this.finishSlot();
+      if (elapsedMs >= this.slotMs - plan.dueMs - ON_TIME_MARGIN_MS) {
+        this.reportOnTime(slot);
+      }
+      if (isDone || elapsedMs >= FINAL_STAGE_SLOT_FRACTION * this.slotMs) {
+        this.finishSlot();
+      }
     } else if (isDone) {
       this.stage = undefined;
-      if (plan.name === 'onTime') this.reportOnTime(slot);
+      if (plan.name === 'onTime') {
+        this.reportOnTime(slot);
+      }
     }
     return this.hasWork();
   }
@@ -122,13 +136,17 @@ export class StreamingReceiver {
 
   private hasWork(): boolean {
     const slot = this.slots[0];
-    if (this.stage) return true;
+    if (this.stage) {
+      return true;
+    }
     return slot !== undefined && this.getDueStageIndex(slot) > slot.stageIndex;
   }
 
   private enqueueSlot(audio: SlotAudio): void {
     this.slots.push({ audio, stageIndex: -1, isOnTimeReported: false });
-    if (this.slots.length > MAX_PENDING_SLOT_COUNT) this.finishSlot();
+    if (this.slots.length > MAX_PENDING_SLOT_COUNT) {
+      this.finishSlot();
+    }
   }
 
   private getDueStageIndex({ audio }: PendingSlot): number {
@@ -138,7 +156,9 @@ export class StreamingReceiver {
 
   /** Abandons the running stage, if any. A stage that was skipped lends its passes to this one. */
   private startStage(slot: PendingSlot, stageIndex: number): void {
-    if (slot.stageIndex < 0) this.decoder.startSlot();
+    if (slot.stageIndex < 0) {
+      this.decoder.startSlot();
+    }
     const skippedPlans = this.plans.slice(slot.stageIndex + 1, stageIndex + 1);
     const plan = {
       ...this.plans[stageIndex],
@@ -172,7 +192,9 @@ export class StreamingReceiver {
   private getPartnerExpectations(slotStartMs: number): Expectations | undefined {
     const { myCall, partner } = this.priors ?? {};
     const parity = (slotStartMs / this.slotMs) % 2 === 0 ? 'even' : 'odd';
-    if (!myCall || partner?.parity !== parity) return undefined;
+    if (!myCall || partner?.parity !== parity) {
+      return undefined;
+    }
     return createPartnerExpectations(myCall, partner);
   }
 
@@ -180,14 +202,22 @@ export class StreamingReceiver {
     const { hashTable, onDecode } = this.options;
     const { slotStartMs } = this.slots[0].audio;
     const message = unpackMessage(payload, hashTable);
-    if (!message) return;
-    for (const callsign of message.callsigns) hashTable.addCallsign(callsign);
-    if (!isAssisted) this.history.addMessage({ slotStartMs, payload, freqHz, dtSec });
+    if (!message) {
+      return;
+    }
+    for (const callsign of message.callsigns) {
+      hashTable.addCallsign(callsign);
+    }
+    if (!isAssisted) {
+      this.history.addMessage({ slotStartMs, payload, freqHz, dtSec });
+    }
     onDecode({ slotStartMs, message: message.text, snrDb, dtSec, freqHz, isAssisted });
   }
 
   private reportOnTime(slot: PendingSlot): void {
-    if (slot.isOnTimeReported) return;
+    if (slot.isOnTimeReported) {
+      return;
+    }
     slot.isOnTimeReported = true;
     this.options.onStageEnd?.({ slotStartMs: slot.audio.slotStartMs, stage: 'onTime' });
   }

@@ -93,6 +93,8 @@ function createFrameFormat(mode: Mode): FrameFormat {
 
 function reverseBits(value: number, bitCount: number): number {
   let reversed = 0;
-  for (let bit = 0; bit < bitCount; bit++) reversed = (reversed << 1) | ((value >> bit) & 1);
+  for (let bit = 0; bit < bitCount; bit++) {
+    reversed = (reversed << 1) | ((value >> bit) & 1);
+  }
   return reversed;
 }

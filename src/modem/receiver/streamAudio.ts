@@ -20,5 +20,7 @@ export function streamAudio(
 
 export function runAllSteps(receiver: StreamingReceiver): void {
   let hasWork = true;
-  while (hasWork) hasWork = receiver.runStep();
+  while (hasWork) {
+    hasWork = receiver.runStep();
+  }
 }

@@ -36,7 +36,9 @@ export function warmUpReceiver(mode: Mode, getTimeMs: () => number): WarmUpResul
   receiver.flush();
   const deadlineMs = getTimeMs() + MAX_DECODE_MS;
   let hasWork = true;
-  while (hasWork && getTimeMs() < deadlineMs) hasWork = receiver.runStep();
+  while (hasWork && getTimeMs() < deadlineMs) {
+    hasWork = receiver.runStep();
+  }
   return { hasJit: detectJit(getTimeMs), elapsedMs: getTimeMs() - startMs };
 }
 
@@ -46,8 +48,12 @@ function detectJit(getTimeMs: () => number): boolean {
   fft.input.forEach((_, index) => (fft.input[index] = Math.sin(index)));
   for (let batch = 0; batch < MAX_PROBE_BATCH_COUNT; batch++) {
     const startMs = getTimeMs();
-    for (let count = 0; count < PROBE_BATCH_SIZE; count++) fft.transformInput();
-    if (getTimeMs() - startMs < PROBE_BATCH_SIZE * MAX_JIT_FFT_MS) return true;
+    for (let count = 0; count < PROBE_BATCH_SIZE; count++) {
+      fft.transformInput();
+    }
+    if (getTimeMs() - startMs < PROBE_BATCH_SIZE * MAX_JIT_FFT_MS) {
+      return true;
+    }
   }
   return false;
 }

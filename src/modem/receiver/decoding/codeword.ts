@@ -51,6 +51,8 @@ export function getFrameTones(format: FrameFormat, codeword: Codeword): Int8Arra
 
 export function getPayload(format: FrameFormat, codeword: Codeword): Payload {
   let digits = '';
-  for (let bit = 0; bit < PAYLOAD_BITS; bit++) digits += getBits(codeword, bit, 1);
+  for (let bit = 0; bit < PAYLOAD_BITS; bit++) {
+    digits += getBits(codeword, bit, 1);
+  }
   return applyScrambling(format.mode, digits);
 }

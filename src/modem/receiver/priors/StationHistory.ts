@@ -84,7 +84,9 @@ export function predictSameSlot(payload: Payload): {
   informed: MessageTemplate[];
 } {
   const layout = findLayout(payload);
-  if (!layout) return { general: [], informed: [] };
+  if (!layout) {
+    return { general: [], informed: [] };
+  }
   const { addressee } = readFields(layout, payload);
   const general = CONTEST_LAYOUTS.includes(layout)
     ? [{ pattern: layout.pattern, weight: 0.6 }]
@@ -128,7 +130,9 @@ function predictStation(
   contestLayouts: readonly Layout[],
 ): MessageTemplate[] {
   const templates: MessageTemplate[] = [{ pattern: station.payload, weight: 2 }];
-  if (!station.layout) return templates;
+  if (!station.layout) {
+    return templates;
+  }
   const { sender } = station;
   const plainLayout = getPlainLayout(station);
   const addTemplate = (weight: number, layout: Layout, fields: MessageFields): void => {
@@ -157,7 +161,9 @@ function predictStation(
   for (const layout of contestLayouts) {
     const exchange = UNKNOWN_BIT + (findExchange(layout) ?? '');
     addTemplate(1, layout, { exchange });
-    for (const addressee of addressees) addTemplate(1.5, layout, { addressee, exchange });
+    for (const addressee of addressees) {
+      addTemplate(1.5, layout, { addressee, exchange });
+    }
   }
   return templates;
 }
@@ -167,7 +173,9 @@ function predictReplies(
   message: ParsedMessage,
   contestLayouts: readonly Layout[],
 ): MessageTemplate[] {
-  if (!message.layout) return [];
+  if (!message.layout) {
+    return [];
+  }
   const addressee = message.sender;
   const isCq = isTokenField(message.addressee);
   return [getPlainLayout(message), ...contestLayouts].flatMap(layout => {
@@ -175,7 +183,9 @@ function predictReplies(
       pattern: createPattern(layout, { addressee }),
       weight: isCq ? 0.02 : 0.005,
     };
-    if (isCq) return [fromAnyone];
+    if (isCq) {
+      return [fromAnyone];
+    }
     const pattern = createPattern(layout, { addressee, sender: message.addressee });
     return [fromAnyone, { pattern, weight: 0.02 }];
   });

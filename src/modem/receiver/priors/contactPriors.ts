@@ -22,7 +22,9 @@ const NO_EXPECTATIONS: Expectations = { templates: [], targets: [] };
 /** Anyone may call us, on any frequency. */
 export function createMyCallTemplates(myCall: string): MessageTemplate[] {
   const pair = packCallsigns(myCall, ARBITRARY_SENDER);
-  if (!pair) return [];
+  if (!pair) {
+    return [];
+  }
   const { layout, addressee } = pair;
   return [GRID_EXCHANGE, REPORT_EXCHANGE].map(exchange => ({
     pattern: createPattern(layout, { addressee, exchange }),
@@ -33,7 +35,9 @@ export function createMyCallTemplates(myCall: string): MessageTemplate[] {
 /** The partner's possible messages to us, and their rivals: a CQ, or a message to anyone else. */
 export function createPartnerExpectations(myCall: string, partner: PartnerPrior): Expectations {
   const pair = packCallsigns(myCall, partner.call);
-  if (!pair) return NO_EXPECTATIONS;
+  if (!pair) {
+    return NO_EXPECTATIONS;
+  }
   const { layout, addressee, sender } = pair;
   const { freqHz } = partner;
   const createTemplate = (weight: number, fields: MessageFields): MessageTemplate => ({

@@ -20,7 +20,9 @@ const COMMON_CALLSIGN_PATTERN = new RegExp(`^(?:${COMMON_PREFIXES.join('|')})\\d
 /** Returns a penalty on the acceptance score in nats; infinite if the payload must be discarded. */
 export function computeImplausibility(payload: Payload): number {
   const message = unpackMessage(payload);
-  if (!message) return Infinity;
+  if (!message) {
+    return Infinity;
+  }
   const rareCallsigns = message.callsigns.filter(call => !COMMON_CALLSIGN_PATTERN.test(call));
   return rareCallsigns.length * RARE_CALLSIGN_PENALTY_NATS;
 }

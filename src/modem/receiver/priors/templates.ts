@@ -101,7 +101,9 @@ export function findLayout(payload: Payload): Layout | undefined {
 
 export function matchesPattern(pattern: string, payload: Payload): boolean {
   for (let bit = 0; bit < PAYLOAD_BITS; bit++) {
-    if (pattern[bit] !== UNKNOWN_BIT && pattern[bit] !== payload[bit]) return false;
+    if (pattern[bit] !== UNKNOWN_BIT && pattern[bit] !== payload[bit]) {
+      return false;
+    }
   }
   return true;
 }

@@ -51,13 +51,17 @@ export class SlotAssembler {
   }
 
   closeSlot(): void {
-    if (this.slot) this.slot.isClosed = true;
+    if (this.slot) {
+      this.slot.isClosed = true;
+    }
   }
 
   private locateChunk(stampedPosition: number, sampleCount: number): number {
     const { nextPosition, slotLength } = this;
     const error = stampedPosition - nextPosition - this.meanError;
-    if (Math.abs(error) > MAX_JITTER_SAMPLES) return Math.round(stampedPosition - this.meanError);
+    if (Math.abs(error) > MAX_JITTER_SAMPLES) {
+      return Math.round(stampedPosition - this.meanError);
+    }
     this.meanError += ERROR_SMOOTHING * error;
     // The decoder does not use the end of a slot, so samples may slip in the chunk that holds it.
     const endsSlot = (nextPosition % slotLength) + sampleCount >= slotLength;
@@ -67,7 +71,9 @@ export class SlotAssembler {
   }
 
   private openSlot(slotStartMs: number): SlotAudio {
-    if (this.slot?.slotStartMs === slotStartMs) return this.slot;
+    if (this.slot?.slotStartMs === slotStartMs) {
+      return this.slot;
+    }
     this.closeSlot();
     const samples = new Float32Array(this.slotLength);
     this.slot = { slotStartMs, samples, endIndex: 0, isClosed: false };
