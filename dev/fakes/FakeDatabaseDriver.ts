@@ -4,10 +4,10 @@ import logger from '@nozbe/watermelondb/utils/common/logger';
 
 import type { AdapterOptions, DatabaseDriver } from '@platform/DatabaseDriver';
 
-type WriteMethod = 'batch' | 'setLocal';
+type WriteMethod = 'batch' | 'setLocal' | 'unsafeExecute';
 type WriteFunction = (...parameters: unknown[]) => void;
 
-const WRITE_METHODS: readonly WriteMethod[] = ['batch', 'setLocal'];
+const WRITE_METHODS: readonly WriteMethod[] = ['batch', 'setLocal', 'unsafeExecute'];
 
 /** LokiJS in memory. A second app that starts on the same instance finds the first one's data. */
 export class FakeDatabaseDriver implements DatabaseDriver {
@@ -19,11 +19,15 @@ export class FakeDatabaseDriver implements DatabaseDriver {
   /** While set, writes reach memory and `flush` rejects with it. */
   flushError: Error | null = null;
   private adapter: DatabaseAdapter | null = null;
+  /** Opening reads through `unsafeExecute`, which `writeError` must not fail. */
+  private isOpening = false;
 
   createAdapter(options: AdapterOptions): DatabaseAdapter {
     if (this.openError) {
       options.onSetUpError(this.openError);
     }
+    this.isOpening = true;
+    void Promise.resolve().then(() => (this.isOpening = false));
     this.adapter ??= this.createMemoryAdapter(options);
     return this.adapter;
   }
@@ -51,7 +55,7 @@ export class FakeDatabaseDriver implements DatabaseDriver {
   private interceptWrites(adapter: DatabaseAdapter, method: WriteMethod): void {
     const write = adapter[method].bind(adapter) as WriteFunction;
     adapter[method] = (...parameters: unknown[]) => {
-      if (this.writeError && this.allowedWriteCount-- <= 0) {
+      if (this.writeError && !this.isOpening && this.allowedWriteCount-- <= 0) {
         const callback = parameters[parameters.length - 1] as (result: { error: Error }) => void;
         callback({ error: this.writeError });
         return;

@@ -137,7 +137,7 @@ export class LogRepository {
     generation = this.manifest.generation,
   ): Promise<LogChange> {
     const rows = entries.map(entry => convertEntryToRow(entry, generation));
-    await this.database.adapter.batch(rows.map(row => ['create', LOG_TABLE, row]));
+    await this.engine.insertRows(rows);
     return { added: summarizeLiveRows(rows), removed: [] };
   }
 

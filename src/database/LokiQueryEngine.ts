@@ -14,6 +14,7 @@ interface LokiCollection {
   readonly data: readonly LogRow[];
   by(uniqueField: 'id', value: string): LogRow | undefined;
   configureOptions(options: { adaptiveBinaryIndices: boolean }): void;
+  insert(rows: LogRow[]): void;
   removeWhere(isRemoved: (row: LogRow) => boolean): void;
 }
 
@@ -82,7 +83,10 @@ function takeFirstRows(rows: LogRow[], order: SortOrder, limit: number): LogRow[
 export class LokiQueryEngine implements QueryEngine {
   readonly scanRowCount = 10_000;
 
-  private constructor(private readonly collection: LokiCollection) {}
+  private constructor(
+    private readonly database: Database,
+    private readonly collection: LokiCollection,
+  ) {}
 
   static async create(database: Database): Promise<LokiQueryEngine> {
     const collection = await new Promise<LokiCollection>((resolve, reject) => {
@@ -91,7 +95,7 @@ export class LokiQueryEngine implements QueryEngine {
         .catch(reject);
     });
     collection.configureOptions({ adaptiveBinaryIndices: false });
-    return new LokiQueryEngine(collection);
+    return new LokiQueryEngine(database, collection);
   }
 
   async findRows(rowIds: readonly string[]): Promise<LogRow[]> {
@@ -110,7 +114,14 @@ export class LokiQueryEngine implements QueryEngine {
     return this.fetchRows({ generation, timeRanges: [range] }, 'asc', limit);
   }
 
-  async deleteOtherGenerations(generation: number): Promise<void> {
-    this.collection.removeWhere(row => row.generation !== generation);
+  /** `adapter.batch` would copy each row into a hash table, which is larger and slower to scan. */
+  insertRows(rows: LogRow[]): Promise<void> {
+    return this.database.adapter.unsafeExecute({ loki: () => this.collection.insert(rows) });
+  }
+
+  deleteOtherGenerations(generation: number): Promise<void> {
+    return this.database.adapter.unsafeExecute({
+      loki: () => this.collection.removeWhere(row => row.generation !== generation),
+    });
   }
 }

@@ -25,5 +25,6 @@ export interface QueryEngine {
   fetchRows(selection: RowSelection, order: SortOrder, limit: number): Promise<LogRow[]>;
   /** Fetches the rows that are not deleted, oldest first, with at least the summary columns. */
   fetchSummaryRows(generation: number, range: TimeRange, limit: number): Promise<SummaryRow[]>;
+  insertRows(rows: LogRow[]): Promise<void>;
   deleteOtherGenerations(generation: number): Promise<void>;
 }

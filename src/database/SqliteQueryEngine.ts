@@ -68,6 +68,10 @@ export class SqliteQueryEngine implements QueryEngine {
     return fetchWithTies(fetchRange, range, limit);
   }
 
+  insertRows(rows: LogRow[]): Promise<void> {
+    return this.database.adapter.batch(rows.map(row => ['create', LOG_TABLE, row]));
+  }
+
   deleteOtherGenerations(generation: number): Promise<void> {
     // Two ranges, because `!=` cannot use the index.
     const condition = `generation < ${generation} or generation > ${generation}`;
