@@ -22,6 +22,13 @@ export function BandField({ control, onSelect }: BandFieldProps): ReactElement {
   const storedBand = formState.defaultValues?.band ?? '';
   const bands = [...new Set([...COMMON_BANDS, storedBand, field.value])].filter(Boolean);
 
+  function selectBand(band: string): void {
+    if (band !== field.value) {
+      field.onChange(band);
+      onSelect(band);
+    }
+  }
+
   return (
     <View>
       <Text variant="control" isBold>
@@ -33,10 +40,7 @@ export function BandField({ control, onSelect }: BandFieldProps): ReactElement {
             key={band}
             label={formatBand(band)}
             isSelected={band === field.value}
-            onPress={() => {
-              field.onChange(band);
-              onSelect(band);
-            }}
+            onPress={() => selectBand(band)}
           />
         ))}
       </View>

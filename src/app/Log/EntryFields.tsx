@@ -66,7 +66,10 @@ export function EntryFields({ form, isNew }: EntryFieldsProps): ReactElement {
   }
 
   function moveFrequencyToBand(band: string): void {
-    setValue('freqMHz', getFrequencyForBand(getValues(), band), { shouldDirty: true });
+    // Returning to the entry's own band brings back its exact frequency.
+    const { band: storedBand, freqMHz: storedFreq = '' } = form.formState.defaultValues ?? {};
+    const freqMHz = band === storedBand ? storedFreq : getFrequencyForBand(getValues(), band);
+    setValue('freqMHz', freqMHz, { shouldDirty: true });
     void trigger(['band', 'freqMHz']);
   }
 

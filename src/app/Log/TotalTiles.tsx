@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Card } from '@components/Card';
@@ -10,9 +10,19 @@ import { SPACING } from '@theme/layout';
 import { MAX_BAR_FONT_SCALE } from '@theme/typography';
 import { formatInteger } from '@utils/format';
 
+const DIGIT_WIDTH = 14;
+const LABEL_WIDTH = 58;
+
+/** Tiles are equally wide unless a long number needs more. */
+function getMinTileWidth(value: string, fontScale: number): number {
+  const textWidth = Math.max(value.length * DIGIT_WIDTH, LABEL_WIDTH);
+  return textWidth * Math.min(fontScale, MAX_BAR_FONT_SCALE) + 2 * SPACING.md;
+}
+
 /** The totals of contacts, countries and grids. With `onPress` they open the statistics. */
 export function TotalTiles({ onPress }: { readonly onPress?: () => void }): ReactElement {
   const statistics = useStore(useServices().worked.store, state => state.statistics);
+  const { fontScale } = useWindowDimensions();
   const totals = [
     { name: 'Contacts', count: statistics?.contactCount },
     { name: 'Countries', count: statistics?.countryCount },
@@ -21,7 +31,7 @@ export function TotalTiles({ onPress }: { readonly onPress?: () => void }): Reac
   const summary = totals.map(({ name, value }) => `${name} ${value}`).join(', ');
 
   const tiles = totals.map(({ name, value }) => (
-    <Card key={name} style={styles.tile}>
+    <Card key={name} style={[styles.tile, { minWidth: getMinTileWidth(value, fontScale) }]}>
       <Text variant="heading" isTabular maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {value}
       </Text>
@@ -48,8 +58,7 @@ export function TotalTiles({ onPress }: { readonly onPress?: () => void }): Reac
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   tile: {
-    flexGrow: 1,
-    minWidth: '26%',
+    flex: 1,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
   },
