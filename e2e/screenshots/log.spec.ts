@@ -1,0 +1,105 @@
+import { expect, test } from '@playwright/test';
+
+import {
+  chooseFile,
+  clickButton,
+  getEntryRow,
+  openLog,
+  readDownload,
+  selectMenuItem,
+} from '../log/logPage';
+import { captureScreen } from '../support/captureScreen';
+
+const STATIONS = [
+  'JA1XYZ PM95',
+  'K1ABC FN42',
+  'EA5XYZ IM99',
+  'ZS6XYZ KG44',
+  'PJ4/K1ABC FK52',
+  'OH2ABC KP20',
+  'G4ABC IO91',
+];
+const FREQUENCIES = [
+  '14.0755',
+  '14.0762',
+  '7.0748',
+  '21.0751',
+  '14.0759',
+  '28.0755',
+  '7.0752',
+  '18.1012',
+  '3.5741',
+];
+const MODES = ['FT8', 'FT8', 'FT4', 'FT8', 'CW'];
+const PHONE_SIZES = ['small', 'phone'];
+
+function createRecord(_, index) {
+  const [call, grid] = STATIONS[index % STATIONS.length].split(' ');
+  const digits = new Date(Date.UTC(2026, 11, 20, 18) - index ** 1.3 * 3_100_000)
+    .toISOString()
+    .replace(/\D/g, '');
+  const fields = {
+    CALL: call,
+    GRIDSQUARE: grid,
+    FREQ: FREQUENCIES[index % FREQUENCIES.length],
+    MODE: MODES[index % MODES.length],
+    QSO_DATE: digits.slice(0, 8),
+    TIME_ON: digits.slice(8, 14),
+    RST_SENT: `-${10 + (index % 11)}`,
+    RST_RCVD: `+0${index % 7}`,
+    STATION_CALLSIGN: 'W9XYZ',
+    MY_GRIDSQUARE: 'EN37',
+    TX_PWR: '25',
+    QRZCOM_QSO_UPLOAD_STATUS: index > 1 ? 'Y' : 'N',
+  };
+  const tags = Object.entries(fields).map(([name, value]) => `<${name}:${value.length}>${value}`);
+  return `${tags.join('')}<EOR>\n`;
+}
+
+const RECORDS = Array.from({ length: 1284 }, createRecord);
+const ADIF = `${RECORDS.join('')}${RECORDS[0]}<CALL:5>N0DAY<QSO_DATE:8>20261340<EOR>`;
+
+test('log', async ({ page }) => {
+  await openLog(page);
+  await expect(page.getByText('No contacts yet.')).toBeVisible();
+  await captureScreen(page, 'log-empty');
+
+  await chooseFile(page, 'Import ADIF', ADIF);
+  await expect(page.getByText('Import finished')).toBeVisible();
+  await captureScreen(page, 'log-import', PHONE_SIZES);
+  await clickButton(page, 'Done');
+  await captureScreen(page, 'log');
+
+  await page.getByRole('button', { name: /^Statistics/ }).click();
+  await captureScreen(page, 'log-statistics', PHONE_SIZES);
+  await page.getByLabel(/back/i).click();
+
+  await page.getByRole('textbox', { name: 'Search the log' }).fill('k1abc 20m');
+  await captureScreen(page, 'log-search', PHONE_SIZES);
+  await clickButton(page, 'Clear search');
+
+  await getEntryRow(page, 'JA1XYZ').first().click();
+  await page.getByRole('textbox', { name: 'Time (UTC)' }).fill('25:00');
+  await clickButton(page, 'Save');
+  await captureScreen(page, 'log-editor');
+  await page.getByRole('button', { name: /more ADIF fields/ }).click();
+  await page.getByRole('button', { name: 'Delete contact' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'log-editor-end', PHONE_SIZES);
+  await page.getByLabel(/back/i).click();
+  await clickButton(page, 'Discard');
+
+  await clickButton(page, 'Log menu');
+  await captureScreen(page, 'log-menu', PHONE_SIZES);
+  await page.getByRole('button', { name: /^Export ADIF/ }).click();
+  await captureScreen(page, 'log-export', PHONE_SIZES);
+  await clickButton(page, 'Close');
+
+  const backup = await readDownload(page, () => selectMenuItem(page, 'Backup'));
+  await chooseFile(page, 'Restore', backup);
+  await expect(page.getByText('Restore this backup?')).toBeVisible();
+  await captureScreen(page, 'log-restore', PHONE_SIZES);
+  await clickButton(page, 'Cancel');
+
+  await chooseFile(page, 'Restore', ADIF);
+  await captureScreen(page, 'log-restore-refused', PHONE_SIZES);
+});

@@ -1,0 +1,120 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { createTestPlatform } from '@test/support/createTestPlatform';
+import { createFields } from '@test/support/logFixtures';
+import { findEntryRow, renderLog } from '@test/support/logScreen';
+
+function pressButton(user, name) {
+  return user.press(screen.getByRole('button', { name }));
+}
+
+async function openEditor(user, call) {
+  await user.press(await findEntryRow(call));
+  await screen.findByLabelText('Callsign');
+}
+
+async function replaceText(user, label, text) {
+  await user.clear(screen.getByLabelText(label));
+  await user.paste(screen.getByLabelText(label), text);
+}
+
+test('groups entries by UTC day', async () => {
+  await renderLog([
+    { qsoDateMs: Date.UTC(2027, 0, 10, 0, 0) },
+    { qsoDateMs: Date.UTC(2027, 0, 9, 23, 59) },
+    { qsoDateMs: Date.UTC(2026, 5, 27) },
+  ]);
+
+  for (const name of ['Today', 'Yesterday', 'Saturday 27 June 2026']) {
+    expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
+  }
+});
+
+test('lists only the entries that match the search', async () => {
+  const { user } = await renderLog([{ call: 'K1ABC' }, { call: 'PJ4/K1ABC' }]);
+
+  await user.paste(screen.getByLabelText('Search the log'), '4/k');
+
+  expect(await screen.findByText('1 contact found')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^K1ABC,/ })).toBeNull();
+});
+
+test('opens the statistics from the totals', async () => {
+  const { user } = await renderLog([{ band: '40m' }, { band: '40m', call: 'G4ABC' }]);
+
+  await user.press(await screen.findByRole('button', { name: /Contacts 2, Countries 2, Grids 1/ }));
+
+  expect(await screen.findByLabelText('40 m: 2 contacts')).toBeOnTheScreen();
+  expect(screen.getByLabelText('January: 2 contacts')).toBeOnTheScreen();
+});
+
+test('adds a manual entry on the band of its frequency', async () => {
+  const { user } = await renderLog();
+  await pressButton(user, 'Add contact');
+
+  await replaceText(user, 'Callsign', 'g4abc');
+  await replaceText(user, 'Frequency (MHz)', '7,074');
+  await pressButton(user, 'Save');
+
+  expect(await screen.findByRole('button', { name: /^G4ABC, 40 m, FT8/ })).toBeOnTheScreen();
+});
+
+test('shows an invalid grid beside its field and saves nothing', async () => {
+  const { user, services } = await renderLog([{}]);
+  await openEditor(user, 'K1ABC');
+
+  await replaceText(user, 'Grid', 'ZZ99');
+  await pressButton(user, 'Save');
+
+  expect(await screen.findByText('Use a grid like FN42 or FN42hk.')).toBeOnTheScreen();
+  expect((await services.logbook.findEntry('id0')).grid).toBe('FN42');
+});
+
+test('keeps the typed text when saving fails', async () => {
+  const { user, platform } = await renderLog([{}]);
+  await openEditor(user, 'K1ABC');
+  await replaceText(user, 'Comment', 'Long path');
+  platform.databaseDriver.writeError = new Error('disk full');
+
+  await pressButton(user, 'Save');
+
+  expect(await screen.findByText('The contact was not saved')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Long path');
+});
+
+test('deletes an entry only after the confirmation', async () => {
+  const { user, services } = await renderLog([{}]);
+  await openEditor(user, 'K1ABC');
+
+  await pressButton(user, 'Delete contact');
+  const countBeforeConfirmation = await services.logbook.countEntries();
+  await pressButton(user, 'Delete');
+
+  expect(countBeforeConfirmation).toBe(1);
+  expect(await screen.findByText('No contacts yet.')).toBeOnTheScreen();
+});
+
+test('shows a contact whose write failed until a retry stores it', async () => {
+  const { user, platform, services } = await renderLog();
+  platform.databaseDriver.writeError = new Error('disk full');
+  await act(() => services.logbook.addContact('a', createFields()));
+  platform.databaseDriver.writeError = null;
+  expect(screen.getByText('K1ABC not in the log yet')).toBeOnTheScreen();
+
+  await pressButton(user, 'Retry');
+
+  expect(await findEntryRow('K1ABC')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText('K1ABC not in the log yet')).toBeNull());
+});
+
+test('offers to open the database again after a failure', async () => {
+  const platform = createTestPlatform();
+  platform.databaseDriver.openError = new Error('database is locked');
+  const { user } = await renderLog([], { platform });
+  await screen.findByText('The log could not be read');
+  platform.databaseDriver.openError = null;
+
+  await pressButton(user, 'Try again');
+
+  expect(await screen.findByText('No contacts yet.')).toBeOnTheScreen();
+});
