@@ -16,6 +16,16 @@ const HERMESC_BY_HOST: Partial<Record<NodeJS.Platform, string>> = {
   win32: 'win64-bin/hermesc.exe',
 };
 
+/** Metro writes an index map with one section per module. */
+interface IndexMap {
+  sections: { map: { sources: string[] } }[];
+}
+
+function readSourcePaths(sourceMapPath: string): string[] {
+  const { sections }: IndexMap = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  return sections.flatMap(section => section.map.sources);
+}
+
 function compileBytecode(bundlePath: string, bytecodePath: string): void {
   const executable = HERMESC_BY_HOST[process.platform];
   if (!executable) {
@@ -47,7 +57,7 @@ function buildBundle(platform: string, { maxWorkers }: { maxWorkers?: string }):
     ...(maxWorkers ? [`--max-workers=${maxWorkers}`] : []),
   ]);
 
-  const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as { sources: string[] };
+  const sources = readSourcePaths(sourceMapPath);
   const forbiddenModules = findForbiddenModules(sources, process.cwd());
   if (forbiddenModules.length > 0) {
     throw new Error(`The ${platform} bundle must not contain:\n${forbiddenModules.join('\n')}`);
