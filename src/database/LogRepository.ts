@@ -13,10 +13,15 @@ import {
   getRowId,
   LogEntryModel,
   type LogRow,
-  type SummaryRow,
 } from './logRow';
 import { LokiQueryEngine } from './LokiQueryEngine';
-import type { QueryEngine, RowSelection } from './QueryEngine';
+import {
+  findCursorMs,
+  type QueryEngine,
+  type RowHandler,
+  type RowSelection,
+  scanByTime,
+} from './QueryEngine';
 import { LOG_TABLE, migrations, schema } from './schema';
 import { SqliteQueryEngine } from './SqliteQueryEngine';
 
@@ -44,6 +49,8 @@ export interface LogPage {
 
 /** The effect of a write on the entries that are not deleted. An edit is in both lists. */
 export interface LogChange {
+  /** Every written entry, tombstones included. */
+  readonly ids: readonly string[];
   readonly added: readonly ContactSummary[];
   readonly removed: readonly ContactSummary[];
 }
@@ -54,9 +61,15 @@ function summarizeLiveRows(rows: readonly LogRow[]): ContactSummary[] {
   return rows.filter(row => !row.deleted).map(convertRowToSummary);
 }
 
-/** Returns the time of the last row if more rows may follow it, or null. */
-function findCursorMs(rows: readonly SummaryRow[], limit: number): number | null {
-  return rows.length < limit ? null : rows[rows.length - 1].qso_date_ms;
+function createChunkHandler<Row, Item>(
+  convertRow: (row: Row) => Item,
+  onChunk: ChunkHandler<Item>,
+): RowHandler<Row> {
+  return async rows => {
+    for (let offset = 0; offset < rows.length; offset += BATCH_SIZE) {
+      await onChunk(rows.slice(offset, offset + BATCH_SIZE).map(convertRow));
+    }
+  };
 }
 
 async function createQueryEngine(database: Database): Promise<QueryEngine> {
@@ -117,18 +130,18 @@ export class LogRepository {
 
   /** Passes every matching entry to `onChunk`, oldest first. A rejection ends the scan. */
   scanEntries(filter: LogFilter, onChunk: ChunkHandler<LogEntry>): Promise<void> {
-    return this.scanRows(
-      (range, limit) => this.engine.fetchRows(this.createSelection(filter, range), 'asc', limit),
-      rows => onChunk(rows.map(convertRowToEntry)),
+    const limit = this.engine.scanRowCount;
+    return scanByTime(
+      range => this.engine.fetchRows(this.createSelection(filter, range), 'asc', limit),
+      limit,
+      createChunkHandler(convertRowToEntry, onChunk),
     );
   }
 
-  /** Like `scanEntries` for the whole log, but reads only a few columns. */
+  /** Passes a few columns of every entry to `onChunk`, in any order. */
   scanSummaries(onChunk: ChunkHandler<ContactSummary>): Promise<void> {
-    return this.scanRows(
-      (range, limit) => this.engine.fetchSummaryRows(this.manifest.generation, range, limit),
-      rows => onChunk(rows.map(convertRowToSummary)),
-    );
+    const onRows = createChunkHandler(convertRowToSummary, onChunk);
+    return this.engine.scanSummaryRows(this.manifest.generation, onRows);
   }
 
   /** Adds entries whose ids are new to `generation`, in one transaction. */
@@ -138,7 +151,7 @@ export class LogRepository {
   ): Promise<LogChange> {
     const rows = entries.map(entry => convertEntryToRow(entry, generation));
     await this.engine.insertRows(rows);
-    return { added: summarizeLiveRows(rows), removed: [] };
+    return { ids: entries.map(entry => entry.id), added: summarizeLiveRows(rows), removed: [] };
   }
 
   /** Adds or overwrites entries by id, in one transaction. */
@@ -152,7 +165,7 @@ export class LogRepository {
         oldRowIds.has(row.id) ? ['update', LOG_TABLE, row] : ['create', LOG_TABLE, row],
       ),
     );
-    return { added: summarizeLiveRows(rows), removed };
+    return { ids: entries.map(entry => entry.id), added: summarizeLiveRows(rows), removed };
   }
 
   flush(): Promise<void> {
@@ -195,19 +208,5 @@ export class LogRepository {
       .filter(range => range.fromMs <= range.toMs)
       .sort((left, right) => left.fromMs - right.fromMs);
     return { ...filter, timeRanges, generation: this.manifest.generation };
-  }
-
-  private async scanRows<Row extends SummaryRow>(
-    fetchRows: (range: TimeRange, limit: number) => Promise<Row[]>,
-    onChunk: ChunkHandler<Row>,
-  ): Promise<void> {
-    const limit = this.engine.scanRowCount;
-    for (let fromMs = ALL_TIME.fromMs; fromMs <= ALL_TIME.toMs;) {
-      const rows = await fetchRows({ ...ALL_TIME, fromMs }, limit);
-      for (let offset = 0; offset < rows.length; offset += BATCH_SIZE) {
-        await onChunk(rows.slice(offset, offset + BATCH_SIZE));
-      }
-      fromMs = (findCursorMs(rows, limit) ?? ALL_TIME.toMs) + 1;
-    }
   }
 }

@@ -3,7 +3,7 @@ import type { Database } from '@nozbe/watermelondb';
 import type { TimeRange } from '@core/log/filter';
 
 import type { LogRow, SummaryRow } from './logRow';
-import type { QueryEngine, RowSelection, SortOrder } from './QueryEngine';
+import type { QueryEngine, RowHandler, RowSelection, SortOrder } from './QueryEngine';
 import { LOG_TABLE } from './schema';
 
 /** About a year. */
@@ -36,44 +36,65 @@ function createRangeTest(ranges: readonly TimeRange[]): (timeMs: number) => bool
   };
 }
 
-function selectRows(rows: readonly LogRow[], selection: RowSelection): LogRow[] {
+/** Matching rows and their times. Reading a row misses the CPU cache, so each is read once. */
+interface Matches {
+  readonly rows: LogRow[];
+  readonly timesMs: number[];
+}
+
+function selectRows(rows: readonly LogRow[], selection: RowSelection): Matches {
   const { generation, timeRanges, terms = [], band, qrzUploaded, includeDeleted } = selection;
+  const matches: Matches = { rows: [], timesMs: [] };
   if (timeRanges.length === 0) {
-    return [];
+    return matches;
   }
   const [{ fromMs }] = timeRanges;
   const { toMs } = timeRanges[timeRanges.length - 1];
   const isInRanges = timeRanges.length > 1 ? createRangeTest(timeRanges) : null;
   const [firstTerm, ...otherTerms] = terms;
 
-  const matches = rows.filter(
-    row =>
-      (firstTerm === undefined || row.search_text.includes(firstTerm)) &&
-      row.qso_date_ms >= fromMs &&
-      row.qso_date_ms <= toMs &&
-      (isInRanges === null || isInRanges(row.qso_date_ms)) &&
+  for (let index = 0; index < rows.length; index++) {
+    const row = rows[index];
+    if (firstTerm !== undefined && !row.search_text.includes(firstTerm)) {
+      continue;
+    }
+    const timeMs = row.qso_date_ms;
+    const isMatch =
+      timeMs >= fromMs &&
+      timeMs <= toMs &&
+      (isInRanges === null || isInRanges(timeMs)) &&
       row.generation === generation &&
       (includeDeleted || !row.deleted) &&
       (band === undefined || row.band === band) &&
-      (qrzUploaded === undefined || row.qrz_uploaded === qrzUploaded),
-  );
-  return otherTerms.reduce(
-    (remaining, term) => remaining.filter(row => row.search_text.includes(term)),
-    matches,
-  );
+      (qrzUploaded === undefined || row.qrz_uploaded === qrzUploaded) &&
+      (otherTerms.length === 0 || hasTerms(row, otherTerms));
+    if (isMatch) {
+      matches.rows.push(row);
+      matches.timesMs.push(timeMs);
+    }
+  }
+  return matches;
+}
+
+function hasTerms(row: LogRow, terms: readonly string[]): boolean {
+  return terms.every(term => row.search_text.includes(term));
 }
 
 /** Finds the last time to keep with a native numeric sort, so that only kept rows are compared. */
-function takeFirstRows(rows: LogRow[], order: SortOrder, limit: number): LogRow[] {
-  const sign = order === 'asc' ? 1 : -1;
-  const keys = new Float64Array(rows.length);
-  for (let index = 0; index < rows.length; index++) {
-    keys[index] = sign * rows[index].qso_date_ms;
+function takeFirstRows({ rows, timesMs }: Matches, order: SortOrder, limit: number): LogRow[] {
+  const sortedMs = new Float64Array(timesMs).sort();
+  const keptMs = order === 'asc' ? sortedMs.subarray(0, limit) : sortedMs.subarray(-limit);
+  const [fromMs, toMs] = [keptMs[0], keptMs[keptMs.length - 1]];
+  const indexes: number[] = [];
+  for (let index = 0; index < timesMs.length; index++) {
+    if (timesMs[index] >= fromMs && timesMs[index] <= toMs) {
+      indexes.push(index);
+    }
   }
-  const lastKey = rows.length > limit ? keys.slice().sort()[limit - 1] : Infinity;
-  return rows
-    .filter((_, index) => keys[index] <= lastKey)
-    .sort((left, right) => sign * (left.qso_date_ms - right.qso_date_ms));
+  const sign = order === 'asc' ? 1 : -1;
+  return indexes
+    .sort((left, right) => sign * (timesMs[left] - timesMs[right]))
+    .map(index => rows[index]);
 }
 
 /**
@@ -81,7 +102,7 @@ function takeFirstRows(rows: LogRow[], order: SortOrder, limit: number): LogRow[
  * queries. Its indexes are therefore unused, and left stale: updating them costs O(n) per write.
  */
 export class LokiQueryEngine implements QueryEngine {
-  readonly scanRowCount = 10_000;
+  readonly scanRowCount = 5000;
 
   private constructor(
     private readonly database: Database,
@@ -103,15 +124,19 @@ export class LokiQueryEngine implements QueryEngine {
   }
 
   async countRows(selection: RowSelection): Promise<number> {
-    return selectRows(this.collection.data, selection).length;
+    return selectRows(this.collection.data, selection).rows.length;
   }
 
   async fetchRows(selection: RowSelection, order: SortOrder, limit: number): Promise<LogRow[]> {
     return takeFirstRows(selectRows(this.collection.data, selection), order, limit);
   }
 
-  fetchSummaryRows(generation: number, range: TimeRange, limit: number): Promise<SummaryRow[]> {
-    return this.fetchRows({ generation, timeRanges: [range] }, 'asc', limit);
+  async scanSummaryRows(generation: number, onRows: RowHandler<SummaryRow>): Promise<void> {
+    const snapshot = this.collection.data.slice();
+    for (let offset = 0; offset < snapshot.length; offset += this.scanRowCount) {
+      const rows = snapshot.slice(offset, offset + this.scanRowCount);
+      await onRows(rows.filter(row => row.generation === generation && !row.deleted));
+    }
   }
 
   /** `adapter.batch` would copy each row into a hash table, which is larger and slower to scan. */

@@ -1,8 +1,10 @@
-import type { LogFilter, TimeRange } from '@core/log/filter';
+import { ALL_TIME, type LogFilter, type TimeRange } from '@core/log/filter';
 
 import type { LogRow, SummaryRow } from './logRow';
 
 export type SortOrder = 'asc' | 'desc';
+
+export type RowHandler<Row> = (rows: Row[]) => Promise<void>;
 
 export interface RowSelection extends LogFilter {
   readonly generation: number;
@@ -23,8 +25,26 @@ export interface QueryEngine {
   findRows(rowIds: readonly string[]): Promise<LogRow[]>;
   countRows(selection: RowSelection): Promise<number>;
   fetchRows(selection: RowSelection, order: SortOrder, limit: number): Promise<LogRow[]>;
-  /** Fetches the rows that are not deleted, oldest first, with at least the summary columns. */
-  fetchSummaryRows(generation: number, range: TimeRange, limit: number): Promise<SummaryRow[]>;
+  /** Delivers the rows that are not deleted, in any order, with at least the summary columns. */
+  scanSummaryRows(generation: number, onRows: RowHandler<SummaryRow>): Promise<void>;
   insertRows(rows: LogRow[]): Promise<void>;
   deleteOtherGenerations(generation: number): Promise<void>;
+}
+
+/** Returns the time of the last row if more rows may follow it, or null. */
+export function findCursorMs(rows: readonly SummaryRow[], limit: number): number | null {
+  return rows.length < limit ? null : rows[rows.length - 1].qso_date_ms;
+}
+
+/** Repeats an ascending fetch, each time from where the last one ended, until no rows remain. */
+export async function scanByTime<Row extends SummaryRow>(
+  fetchRows: (range: TimeRange) => Promise<Row[]>,
+  limit: number,
+  onRows: RowHandler<Row>,
+): Promise<void> {
+  for (let fromMs = ALL_TIME.fromMs; fromMs <= ALL_TIME.toMs;) {
+    const rows = await fetchRows({ ...ALL_TIME, fromMs });
+    await onRows(rows);
+    fromMs = (findCursorMs(rows, limit) ?? ALL_TIME.toMs) + 1;
+  }
 }

@@ -3,7 +3,13 @@ import { type Database, type Model, Q, type Query } from '@nozbe/watermelondb';
 import type { TimeRange } from '@core/log/filter';
 
 import { type LogRow, SUMMARY_COLUMNS, type SummaryRow } from './logRow';
-import type { QueryEngine, RowSelection, SortOrder } from './QueryEngine';
+import {
+  type QueryEngine,
+  type RowHandler,
+  type RowSelection,
+  scanByTime,
+  type SortOrder,
+} from './QueryEngine';
 import { LOG_TABLE } from './schema';
 
 type RangeFetcher<Row> = (range: TimeRange, limit: number) => Promise<Row[]>;
@@ -54,7 +60,7 @@ export class SqliteQueryEngine implements QueryEngine {
     return rows;
   }
 
-  fetchSummaryRows(generation: number, range: TimeRange, limit: number): Promise<SummaryRow[]> {
+  scanSummaryRows(generation: number, onRows: RowHandler<SummaryRow>): Promise<void> {
     // Only numbers are interpolated. Android would bind parameters as text, which matches no number.
     const fetchRange: RangeFetcher<SummaryRow> = ({ fromMs, toMs }, rowCount) =>
       this.createQuery([
@@ -65,7 +71,8 @@ export class SqliteQueryEngine implements QueryEngine {
            order by qso_date_ms limit ${rowCount}`,
         ),
       ]).unsafeFetchRaw();
-    return fetchWithTies(fetchRange, range, limit);
+    const limit = this.scanRowCount;
+    return scanByTime(range => fetchWithTies(fetchRange, range, limit), limit, onRows);
   }
 
   insertRows(rows: LogRow[]): Promise<void> {
