@@ -2,7 +2,7 @@ import type { Decode } from '@appTypes/Decode';
 import type { Qso, QsoState } from '@appTypes/Qso';
 
 import { findExchange } from '../message/parseMessage';
-import { getOppositeParity, type Parity } from '../slot';
+import { getOppositeParity, getSlotParity, type Parity } from '../slot';
 import {
   applyPartnerDecode,
   createQso,
@@ -52,8 +52,10 @@ export function answerDecode(
   const recentQso = findRecentQso(state, decode.fromCall, context.nowMs);
   if (recentQso?.isConfirmed && belongsToQso(decode, recentQso, myCall)) {
     const closingState = recentQso.closingStep === 'rr73' ? 'SentRR73' : 'Sent73';
-    const myParity = getOppositeParity(decode.parity);
-    return setCurrentQso(state, enterState({ ...recentQso, myParity }, closingState));
+    const lastHeardSlotMs = Math.max(decode.slotStartMs, recentQso.lastHeardSlotMs ?? 0);
+    const myParity = getOppositeParity(getSlotParity(lastHeardSlotMs, decode.mode));
+    const heardQso = { ...recentQso, lastHeardSlotMs, myParity };
+    return setCurrentQso(state, enterState(heardQso, closingState));
   }
   const started = startContact(state, decode, context);
   // Picking one of our own callers continues a CQ run; calling another station ends it.

@@ -81,7 +81,7 @@ export class AudioService implements Service {
       // Any route change can alter the input's format, so capture starts afresh.
       audioRoutes.store.subscribe((state, previous) => {
         if (
-          state.routes !== previous.routes ||
+          JSON.stringify(state.routes) !== JSON.stringify(previous.routes) ||
           state.isCurrent !== previous.isCurrent ||
           state.inputDeviceId !== previous.inputDeviceId ||
           state.isInterrupted !== previous.isInterrupted

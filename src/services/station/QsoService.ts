@@ -242,6 +242,7 @@ export class QsoService implements Service {
         isResumePending: current.isResumePending && isActive(state),
         notice: notice ?? current.notice,
       }));
+      this.dependencies.transmit.setContactActive(isActive(state));
       this.logContacts(state, previous);
       this.followPartner(state, previous);
     }

@@ -54,6 +54,7 @@ export class TransmitService implements Service {
   private readonly watchdogTimer: Timer;
   private lastInteractionMs = 0;
   private isStarted = false;
+  private isContactActive = false;
 
   constructor(private readonly dependencies: TransmitDependencies) {
     const { platform, profile, clock, decoder, audioRoutes } = dependencies;
@@ -154,6 +155,11 @@ export class TransmitService implements Service {
     this.update();
   }
 
+  /** A contact rules out the test tone, even while it waits for the partner with nothing queued. */
+  setContactActive(isContactActive: boolean): void {
+    this.isContactActive = isContactActive;
+  }
+
   /** Ends the message on air without turning TX Enable off. */
   abortTransmission(): void {
     this.scheduler.abort();
@@ -175,7 +181,7 @@ export class TransmitService implements Service {
     if (!isEnabled) {
       return 'disabled';
     }
-    if (queued || this.isTransmitting()) {
+    if (queued || this.isContactActive || this.isTransmitting()) {
       return 'busy';
     }
     const { defaultMode: mode, txFreqHz: freqHz } = this.dependencies.profile.getProfile();

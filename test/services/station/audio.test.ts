@@ -248,6 +248,15 @@ describe('output', () => {
     expect(station.transmit.store.getState().isTestToneOn).toBe(false);
   });
 
+  test('the test tone is refused while a contact waits for the partner', async () => {
+    const station = await startStation({ profile: { maxTxCycles: 1 } });
+    await station.answerCq();
+
+    await station.advanceToSlot(2);
+
+    expect(station.transmit.startTestTone()).toBe('busy');
+  });
+
   test('the test tone needs TX Enable and an empty queue', async () => {
     const station = await startStation({ isTxEnabled: false });
     expect(station.transmit.startTestTone()).toBe('disabled');

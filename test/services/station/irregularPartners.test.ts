@@ -207,6 +207,18 @@ describe('repeated steps', () => {
 });
 
 describe('other stations', () => {
+  test("a tap on an old row of a completed contact follows the partner's latest parity", async () => {
+    const station = await startInSentRReport();
+    await station.advanceToSlot(4);
+    station.transmit.halt();
+    await station.hear(5, 'W9XYZ K1ABC RR73');
+    station.qso.cancel();
+
+    station.tap('W9XYZ K1ABC -08');
+
+    expect(station.transmit.store.getState().queued.parity).toBe('even');
+  });
+
   test.each([[['W9XYZ G0XYZ -02', 'W9XYZ K1ABC R-08']], [['W9XYZ K1ABC R-08', 'W9XYZ G0XYZ -02']]])(
     'stays with the partner when a second station calls: %j',
     async messages => {
