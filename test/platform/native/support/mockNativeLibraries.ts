@@ -17,6 +17,10 @@ jest.mock('@sayem314/react-native-keep-awake', () => ({
   deactivateKeepAwake: jest.fn(),
 }));
 jest.mock('react-native-audio-api', () => require('./audioApiMock'));
+jest.mock('react-native-cloud-storage', () => ({
+  ...jest.requireActual('react-native-cloud-storage'),
+  CloudStorage: jest.fn(),
+}));
 jest.mock('react-native-fs', () => require('./fileSystemMock'));
 jest.mock('react-native-keychain', () => require('./keychainMock'));
 jest.mock('react-native-maps', () => ({}));
