@@ -16,6 +16,8 @@ import type { AccountStackParamList } from './routes';
 import { SignInScreen } from './SignInScreen';
 
 const Stack = createNativeStackNavigator<AccountStackParamList>();
+/** The close button replaces the back button that the root stack would contribute. */
+const FIRST_SCREEN_OPTIONS = { headerBackVisible: false, headerLeft: () => null };
 
 export function AccountStack({
   navigation,
@@ -52,12 +54,12 @@ export function AccountStack({
   return (
     <Stack.Navigator screenOptions={{ ...screenOptions, headerRight: renderCloseButton }}>
       {isSignedIn ? (
-        <Stack.Screen name="AccountDetails" options={{ title: 'Account' }}>
+        <Stack.Screen name="AccountDetails" options={{ title: 'Account', ...FIRST_SCREEN_OPTIONS }}>
           {() => <AccountDetailsScreen onDeleted={() => setIsAccountDeleted(true)} />}
         </Stack.Screen>
       ) : (
         <>
-          <Stack.Screen name="SignIn" options={{ title: 'Sign in' }}>
+          <Stack.Screen name="SignIn" options={{ title: 'Sign in', ...FIRST_SCREEN_OPTIONS }}>
             {props => (
               <SignInScreen
                 {...props}

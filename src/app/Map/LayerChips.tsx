@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@components/Text';
 import { Touchable } from '@components/Touchable';
@@ -13,6 +13,9 @@ import { LAYER_STYLES } from './layers';
 import { LayerSymbol } from './LayerSymbol';
 import type { LayerOption } from './useMapStations';
 
+/** Below this window width, three chips need smaller text to share one row. */
+const NARROW_WIDTH = 375;
+
 interface LayerChipsProps {
   readonly options: readonly LayerOption[];
   onToggle(layer: MapLayer): void;
@@ -21,6 +24,7 @@ interface LayerChipsProps {
 /** The map's legend. Each entry also shows or hides its layer. */
 export function LayerChips({ options, onToggle }: LayerChipsProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
   return (
     <View style={styles.row}>
       {options.map(({ layer, count, isVisible }) => (
@@ -31,10 +35,10 @@ export function LayerChips({ options, onToggle }: LayerChipsProps): ReactElement
           onPress={() => onToggle(layer)}
           style={styles.target}
         >
-          <View style={styles.chip}>
+          <View style={[styles.chip, isNarrow && styles.narrowChip]}>
             <LayerSymbol layer={layer} isHollow={!isVisible} />
             <Text
-              variant="control"
+              variant={isNarrow ? 'caption' : 'control'}
               color={isVisible ? 'textPrimary' : 'textSecondary'}
               isTabular
               maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
@@ -64,6 +68,7 @@ const useStyles = createThemedStyles(colors =>
       borderColor: colors.border,
       backgroundColor: colors.surface,
     },
+    narrowChip: { gap: SPACING.xs, paddingHorizontal: SPACING.sm - 1 },
     hidden: { textDecorationLine: 'line-through' },
   }),
 );

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -47,7 +48,7 @@ function describeLayers({ decoded, heard, online }: MapStation): Record<MapLayer
 function AnswerButton({ decode }: { readonly decode: Decode }): ReactElement | null {
   const { qso } = useServices();
   const navigation = useRootNavigation();
-  const nowMs = useCorrectedTime(CQ_CHECK_INTERVAL_MS);
+  const nowMs = useCorrectedTime(CQ_CHECK_INTERVAL_MS, useIsFocused());
   if (!isCurrentCq(decode, nowMs) || !qso.canAnswer(decode)) {
     return null;
   }

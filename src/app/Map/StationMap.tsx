@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Card } from '@components/Card';
@@ -20,7 +20,7 @@ import { SummaryCard } from './SummaryCard';
 import { SvgMap } from './SvgMap';
 import { useMapCamera } from './useMapCamera';
 import { useMapMarkers } from './useMapMarkers';
-import { useNightShades, usePathStrokes } from './useMapOverlays';
+import { useNight, usePathStrokes } from './useMapOverlays';
 import { useMapStations } from './useMapStations';
 
 const MAX_PANEL_WIDTH = 440;
@@ -70,8 +70,9 @@ export function StationMap({ homeGrid, home, size }: StationMapProps): ReactElem
   );
 
   const markers = useMapMarkers({ stations, selected, home, camera, size, onPinPress });
-  const strokes = usePathStrokes(home, layers, selected);
-  const shades = useNightShades();
+  const paths = usePathStrokes(home, layers, selected);
+  const { shades, terminator } = useNight();
+  const strokes = useMemo(() => [terminator, ...paths], [terminator, paths]);
 
   return (
     <>

@@ -1,11 +1,19 @@
 import { useMemo, useState } from 'react';
 
 import type { Coordinates } from '@core/grid';
-import { createHomeCamera, fitCamera, isInView, type Padding, zoomCamera } from '@core/map/camera';
+import {
+  centerCamera,
+  createHomeCamera,
+  fitCamera,
+  isInView,
+  type Padding,
+  zoomCamera,
+} from '@core/map/camera';
 import type { MapCamera, Size } from '@core/map/types';
 
 /** The layer chips above, and the station card or the summary and buttons below. */
 const PADDING: Padding = { top: 80, bottom: 220, horizontal: 28 };
+const HOME_TOLERANCE_DEGREES = 1e-6;
 
 export interface MapCameraControls {
   setCamera(camera: MapCamera): void;
@@ -31,7 +39,16 @@ export function useMapCamera(home: Coordinates, size: Size): [MapCamera, MapCame
             ? current
             : fitCamera([home, position], size, PADDING),
         ),
-      zoomBy: scale => setChosenCamera(current => zoomCamera(current ?? homeCamera, scale, size)),
+      zoomBy: scale =>
+        setChosenCamera(current => {
+          const camera = current ?? homeCamera;
+          // At a low zoom the edges of the world keep home away from the vertical centre.
+          const isAtHome =
+            Math.abs(camera.center.longitude - home.longitude) < HOME_TOLERANCE_DEGREES;
+          return isAtHome
+            ? centerCamera(home, camera.zoom + Math.log2(scale), size)
+            : zoomCamera(camera, scale, size);
+        }),
     }),
     [home, homeCamera, size],
   );

@@ -1,7 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 
 import type { Coordinates } from '@core/grid';
-import { traceNight } from '@core/map/night';
+import { traceNight, traceTerminator } from '@core/map/night';
 import { createPathTracer, selectPathGrids } from '@core/map/paths';
 import type { MapStation, StationLayers } from '@core/map/stations';
 import { useCorrectedTime } from '@hooks/useCorrectedTime';
@@ -16,17 +17,25 @@ const SUN_DEPRESSIONS_DEGREES = [0, 6, 12];
 const DECODED_PATH_ALPHA = '47';
 const HEARD_PATH_ALPHA = '99';
 
-export function useNightShades(): MapShade[] {
-  const timeMs = useCorrectedTime(NIGHT_UPDATE_INTERVAL_MS);
-  const color = MAP_COLORS[useIsDark() ? 'dark' : 'light'].night;
+export function useNight(): { shades: MapShade[]; terminator: MapStroke } {
+  const nowMs = useCorrectedTime(NIGHT_UPDATE_INTERVAL_MS, useIsFocused());
+  const timeMs = nowMs - (nowMs % NIGHT_UPDATE_INTERVAL_MS);
+  const colors = MAP_COLORS[useIsDark() ? 'dark' : 'light'];
   return useMemo(
-    () =>
-      SUN_DEPRESSIONS_DEGREES.map(degrees => ({
+    () => ({
+      shades: SUN_DEPRESSIONS_DEGREES.map(degrees => ({
         key: `night:${degrees}`,
         polygons: traceNight(timeMs, degrees),
-        color,
+        color: colors.night,
       })),
-    [timeMs, color],
+      terminator: {
+        key: 'terminator',
+        lines: traceTerminator(timeMs),
+        color: colors.terminator,
+        width: 0.75,
+      },
+    }),
+    [timeMs, colors],
   );
 }
 

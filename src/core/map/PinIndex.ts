@@ -8,7 +8,7 @@ import { MAX_TILE_ZOOM } from './tiles';
 import type { MapCamera, MapLayer, Size } from './types';
 
 /** Stations closer than this many points share a pin. */
-const CLUSTER_RADIUS = 34;
+const CLUSTER_RADIUS = 32;
 const ZOOM_STEP = 0.25;
 /** A cluster of up to this many stations is quicker to choose from in a list. */
 const MAX_LISTED_COUNT = 4;
@@ -16,7 +16,7 @@ const MAX_LISTED_COUNT = 4;
 export interface Pin {
   readonly id: string;
   readonly position: Coordinates;
-  /** The layers of its stations, by priority. */
+  /** The layers of its stations, the most frequent first and otherwise by priority. */
   readonly layers: readonly MapLayer[];
   readonly stations: readonly MapStation[];
 }
@@ -27,7 +27,13 @@ export function getClusterZoom(zoom: number): number {
 }
 
 export function createPin(stations: readonly MapStation[], position: Coordinates): Pin {
-  const layers = LAYER_PRIORITY.filter(layer => stations.some(station => station[layer]));
+  const layers = LAYER_PRIORITY.map(layer => ({
+    layer,
+    count: stations.filter(station => station[layer]).length,
+  }))
+    .filter(({ count }) => count > 0)
+    .sort((a, b) => b.count - a.count)
+    .map(({ layer }) => layer);
   return { id: stations[0].call, position, layers, stations };
 }
 

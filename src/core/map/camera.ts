@@ -8,7 +8,7 @@ export const MAX_ZOOM = 6;
 export const OVERSCAN = 160;
 
 const WORLD_SIZE_AT_ZOOM_0 = 256;
-const HOME_ZOOM = 2;
+const HOME_ZOOM = 1.5;
 const MAX_FIT_ZOOM = 5;
 
 /** Points at each edge that controls cover. */
@@ -37,10 +37,14 @@ function createCamera(center: Point, zoom: number, size: Size): MapCamera {
   return { center: unprojectFromWorld({ x: 0.5 + wrapOffset(center.x - 0.5), y }), zoom };
 }
 
+export function centerCamera(position: Coordinates, zoom: number, size: Size): MapCamera {
+  return createCamera(projectToWorld(position), clampZoom(zoom, size), size);
+}
+
+/** Centres on `home` at a zoom at which the world fills the view. */
 export function createHomeCamera(home: Coordinates, size: Size): MapCamera {
   const fillingZoom = getZoomForWorldSize(Math.max(size.width, size.height));
-  const zoom = clampZoom(Math.max(HOME_ZOOM, fillingZoom), size);
-  return createCamera(projectToWorld(home), zoom, size);
+  return centerCamera(home, Math.max(HOME_ZOOM, fillingZoom), size);
 }
 
 /** Returns the offset in points from the centre of the view to the nearest copy of `position`. */
@@ -72,37 +76,32 @@ export function zoomCamera(camera: MapCamera, scale: number, size: Size, focus?:
   return createCamera({ x: x + offsetX * shift, y: y + offsetY * shift }, zoom, size);
 }
 
-/** Returns the shortest interval that contains every x, which may cross the antimeridian. */
-function findHorizontalSpan(points: readonly Point[]): { left: number; width: number } {
-  const sorted = Float64Array.from(points, point => point.x).sort();
-  let left = sorted[0];
-  let widestGap = sorted[0] + 1 - sorted[sorted.length - 1];
-  for (let index = 1; index < sorted.length; index++) {
-    if (sorted[index] - sorted[index - 1] > widestGap) {
-      widestGap = sorted[index] - sorted[index - 1];
-      left = sorted[index];
-    }
-  }
-  return { left, width: Math.max(0, 1 - widestGap) };
-}
-
-/** Returns the closest camera that shows all `positions`, of which there must be at least one. */
+/**
+ * Returns the closest camera that shows all `positions`, each on the side of the first on which
+ * the short path to it runs. There must be at least one.
+ */
 export function fitCamera(
   positions: readonly Coordinates[],
   size: Size,
   padding: Padding,
 ): MapCamera {
   const points = positions.map(projectToWorld);
-  const { left, width } = findHorizontalSpan(points);
+  const offsets = points.map(point => wrapOffset(point.x - points[0].x));
+  const west = offsets.reduce((minimum, offset) => Math.min(minimum, offset), 0);
+  const east = offsets.reduce((maximum, offset) => Math.max(maximum, offset), 0);
   const top = points.reduce((minimum, point) => Math.min(minimum, point.y), 1);
   const bottom = points.reduce((maximum, point) => Math.max(maximum, point.y), 0);
   const worldSize = Math.min(
-    Math.max(1, size.width - 2 * padding.horizontal) / width,
+    Math.max(1, size.width - 2 * padding.horizontal) / (east - west),
     Math.max(1, size.height - padding.top - padding.bottom) / (bottom - top),
   );
   const zoom = clampZoom(Math.min(MAX_FIT_ZOOM, getZoomForWorldSize(worldSize)), size);
   const shiftY = (padding.bottom - padding.top) / 2 / getWorldSize(zoom);
-  return createCamera({ x: left + width / 2, y: (top + bottom) / 2 + shiftY }, zoom, size);
+  return createCamera(
+    { x: points[0].x + (west + east) / 2, y: (top + bottom) / 2 + shiftY },
+    zoom,
+    size,
+  );
 }
 
 /** True if `position` is inside the part of the view that `padding` leaves uncovered. */

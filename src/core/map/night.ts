@@ -1,4 +1,5 @@
 import { geoCircle } from 'd3-geo';
+import type { Polygon } from 'geojson';
 
 import type { Coordinates } from '../grid';
 import { flattenShape, type Line } from './geometry';
@@ -30,14 +31,24 @@ export function getSubsolarPoint(timeMs: number): Coordinates {
   };
 }
 
-/** Returns the area in which the sun is more than `depressionDegrees` below the horizon. */
-export function traceNight(timeMs: number, depressionDegrees: number): Line[] {
+function createNightPolygon(timeMs: number, depressionDegrees: number): Polygon {
   const sun = getSubsolarPoint(timeMs);
-  const night = geoCircle()
+  return geoCircle()
     .center([sun.longitude + 180, -sun.latitude])
     .radius(90 - depressionDegrees)
     .precision(3)();
+}
+
+/** Returns the area in which the sun is more than `depressionDegrees` below the horizon. */
+export function traceNight(timeMs: number, depressionDegrees: number): Line[] {
+  const night = createNightPolygon(timeMs, depressionDegrees);
   return Array.from({ length: STRIP_COUNT }, (_, index) =>
     flattenShape(night, index / STRIP_COUNT, (index + 1) / STRIP_COUNT),
   ).flat();
+}
+
+/** Returns the line on which the sun is at the horizon. */
+export function traceTerminator(timeMs: number): Line[] {
+  const { coordinates } = createNightPolygon(timeMs, 0);
+  return flattenShape({ type: 'MultiLineString', coordinates });
 }

@@ -23,6 +23,15 @@ test('joins the layers of one callsign in one pin', () => {
   ]);
 });
 
+test('gives a cluster the layer of most of its stations', () => {
+  const stations = createStations({
+    decoded: { K1A: 'FN42', K1B: 'FN42' },
+    heard: { K1C: 'FN42' },
+  });
+
+  expect(findPins(stations, 3)[0].layers).toEqual(['decoded', 'heard']);
+});
+
 test('clusters neighbours at a low zoom and separates them at a high one', () => {
   const stations = createStations({ decoded: { K1ABC: 'FN42', K2ABC: 'FN31' } });
 
