@@ -3,8 +3,10 @@ import type { PerMode } from './frameFormat';
 
 export interface PassPlan {
   readonly maxCandidateCount: number;
-  /** True to spend the retries for strong signals that fail to decode. */
-  readonly hasRetries: boolean;
+  /** True to include the attempts that cost much and seldom succeed. */
+  readonly isThorough: boolean;
+  /** True to look afterwards for the stations of earlier slots that are still missing. */
+  readonly searchesPredictions?: boolean;
 }
 
 export interface StagePlan {
@@ -15,20 +17,23 @@ export interface StagePlan {
   readonly passes: readonly PassPlan[];
 }
 
-const quickPass = (maxCandidateCount: number): PassPlan => ({
-  maxCandidateCount,
-  hasRetries: false,
-});
-const deepPass = (maxCandidateCount: number): PassPlan => ({ maxCandidateCount, hasRetries: true });
+const THOROUGH_PASS: PassPlan = { maxCandidateCount: 200, isThorough: true };
+const PREDICTING_PASS: PassPlan = { ...THOROUGH_PASS, searchesPredictions: true };
+const STRONG_SIGNAL_PASS: PassPlan = { maxCandidateCount: 60, isThorough: false };
+const QUICK_PASS: PassPlan = { maxCandidateCount: 120, isThorough: false };
+const FINAL_PASSES = [PREDICTING_PASS, THOROUGH_PASS, THOROUGH_PASS];
+
+/** Precedes a stage's passes when they are repeated on audio whose gap has been repaired. */
+export const RESTART_PASS = QUICK_PASS;
 
 export const STAGE_PLANS: PerMode<readonly StagePlan[]> = {
   FT8: [
-    { name: 'early', dueMs: 11800, passes: [quickPass(60)] },
-    { name: 'onTime', dueMs: 13600, passes: [quickPass(150)] },
-    { name: 'final', dueMs: 14700, passes: [deepPass(200), deepPass(200), deepPass(200)] },
+    { name: 'early', dueMs: 11800, passes: [STRONG_SIGNAL_PASS] },
+    { name: 'onTime', dueMs: 13600, passes: [QUICK_PASS] },
+    { name: 'final', dueMs: 14700, passes: FINAL_PASSES },
   ],
   FT4: [
-    { name: 'onTime', dueMs: 5600, passes: [quickPass(60), quickPass(100)] },
-    { name: 'final', dueMs: 6144, passes: [deepPass(200), deepPass(200), deepPass(200)] },
+    { name: 'onTime', dueMs: 5600, passes: [STRONG_SIGNAL_PASS, QUICK_PASS] },
+    { name: 'final', dueMs: 6144, passes: FINAL_PASSES },
   ],
 };

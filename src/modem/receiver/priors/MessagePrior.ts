@@ -20,6 +20,7 @@ const DISTANT_WEIGHT_FRACTION = 0.01;
 const MIN_POSTERIOR = 0.1;
 /** Remaining likelihood of a symbol value that contradicts a known bit; 0 has no logarithm. */
 const CONTRADICTION_RATIO = 1e-12;
+const POWERS_OF_TWO = Float64Array.from({ length: PAYLOAD_BITS + 1 }, (_, count) => 2 ** count);
 
 export interface CompiledTemplate {
   readonly source: MessageTemplate;
@@ -105,13 +106,14 @@ export class MessagePrior {
   /** Ignores a template whose pattern, weight and frequency are present already. */
   addTemplates(templates: readonly MessageTemplate[]): void {
     for (const template of templates) {
-      const key = `${template.pattern} ${template.weight} ${template.freqHz}`;
-      if (this.templateKeys.has(key)) {
-        continue;
-      }
-      this.templateKeys.add(key);
+      if (this.hasTemplate(template)) continue;
+      this.templateKeys.add(getTemplateKey(template));
       this.templates.push(compileTemplate(this.format, template));
     }
+  }
+
+  hasTemplate(template: MessageTemplate): boolean {
+    return this.templateKeys.has(getTemplateKey(template));
   }
 
   /** Computes the evidence of each template for a signal at `freqHz` with these `probabilities`. */
@@ -132,6 +134,11 @@ export class MessagePrior {
       totalEvidence += evidence;
     }
     this.totalEvidence = totalEvidence;
+  }
+
+  /** Returns ln Σ_t e(t): how much better the templates explain the payload than chance does. */
+  getLogEvidence(): number {
+    return Math.log(this.totalEvidence);
   }
 
   /** Returns the templates with the highest evidence, best first. */
@@ -187,4 +194,6 @@ export class MessagePrior {
   }
 }
 
-const POWERS_OF_TWO = Float64Array.from({ length: PAYLOAD_BITS + 1 }, (_, count) => 2 ** count);
+function getTemplateKey({ pattern, weight, freqHz }: MessageTemplate): string {
+  return `${pattern} ${weight} ${freqHz}`;
+}

@@ -1,0 +1,20 @@
+/** In audio samples. A negative length means that audio was inserted rather than dropped. */
+export interface AudioGap {
+  readonly index: number;
+  readonly length: number;
+}
+
+/** Returns `audio` with its timing restored. Each gap's index refers to the audio before its repair. */
+export function repairGaps(audio: Float32Array, gaps: readonly AudioGap[]): Float32Array {
+  return gaps.reduce(repairGap, audio);
+}
+
+function repairGap(audio: Float32Array, { index, length }: AudioGap): Float32Array {
+  const head = audio.subarray(0, index);
+  const tail = audio.subarray(index + Math.max(-length, 0));
+  const tailIndex = head.length + Math.max(length, 0);
+  const repaired = new Float32Array(tailIndex + tail.length);
+  repaired.set(head);
+  repaired.set(tail, tailIndex);
+  return repaired;
+}
