@@ -31,6 +31,16 @@ interface SyncPass extends CloudChanges {
   readonly outgoingLines: string[];
 }
 
+interface WrittenFile {
+  readonly name: string;
+  readonly length: number;
+}
+
+/** True if the file was read, and has a valid header. */
+function canAppend({ offset, problem }: FileCursor): boolean {
+  return offset > 0 && problem !== 'unreadable';
+}
+
 async function forEachBatch<Item>(
   items: readonly Item[],
   job: Job,
@@ -188,32 +198,31 @@ export class LogSynchronizer {
     if (ownCursor?.problem === 'downloading') {
       return false;
     }
-    const text = `${outgoingLines.join('\n')}\n`;
-    const lastLine = outgoingLines[outgoingLines.length - 1];
     await job.passCheckpoint();
+    const text = `${outgoingLines.join('\n')}\n`;
+    const { name, length } =
+      ownName && ownCursor && canAppend(ownCursor)
+        ? await this.appendToFile(ownName, ownCursor, text)
+        : await this.createFile(text);
 
-    if (ownName && ownCursor?.problem === null) {
-      await this.cloudStore.appendFile(ownName, text);
-      cursors.set(
-        ownName,
-        await this.createCursor(ownName, ownCursor.offset + text.length, lastLine),
-      );
-    } else if (ownName && ownCursor?.problem === 'incomplete' && ownCursor.offset > 0) {
-      // The line break ends the partial line, which readers skip. The next pass reads the rest.
-      await this.cloudStore.appendFile(ownName, `\n${text}`);
-      cursors.set(ownName, { ...ownCursor, revision: null, problem: null });
-    } else {
-      // A file that is missing or unreadable here may be intact elsewhere, so it is not replaced.
-      const name = await this.identity.createFileName();
-      await this.cloudStore.writeFile(name, SYNC_HEADER + text);
-      cursors.set(name, await this.createCursor(name, SYNC_HEADER.length + text.length, lastLine));
-    }
+    // The next pass need not read what this one wrote.
+    const revision = (await this.listFiles()).find(file => file.name === name)?.revision ?? null;
+    const lastLine = outgoingLines[outgoingLines.length - 1];
+    cursors.set(name, { revision, offset: length, length, lastLine, problem: null });
     return true;
   }
 
-  /** Marks a file that was just written as merged, so that the next pass does not read it. */
-  private async createCursor(name: string, offset: number, lastLine: string): Promise<FileCursor> {
-    const revision = (await this.listFiles()).find(file => file.name === name)?.revision ?? null;
-    return { revision, offset, lastLine, problem: null };
+  private async appendToFile(name: string, cursor: FileCursor, text: string): Promise<WrittenFile> {
+    // A line break ends a half-written line, which readers then skip as invalid.
+    const appendedText = cursor.offset < cursor.length ? `\n${text}` : text;
+    await this.cloudStore.appendFile(name, appendedText);
+    return { name, length: cursor.length + appendedText.length };
+  }
+
+  /** Takes a new name, because a file that is missing or unreadable here may be intact elsewhere. */
+  private async createFile(text: string): Promise<WrittenFile> {
+    const name = await this.identity.createFileName();
+    await this.cloudStore.writeFile(name, SYNC_HEADER + text);
+    return { name, length: SYNC_HEADER.length + text.length };
   }
 }

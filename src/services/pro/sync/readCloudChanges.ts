@@ -13,6 +13,8 @@ export interface FileCursor {
   readonly revision: string | null;
   /** The index after the last complete line. */
   readonly offset: number;
+  /** Exceeds `offset` if the file ends in a half-written line. */
+  readonly length: number;
   /** The text that ends at `offset`. A file that no longer has it there was replaced. */
   readonly lastLine: string;
   readonly problem: FileProblem | null;
@@ -28,7 +30,13 @@ export interface CloudChanges {
   readonly hasLostLines: boolean;
 }
 
-const START_CURSOR: FileCursor = { revision: null, offset: 0, lastLine: '', problem: null };
+const START_CURSOR: FileCursor = {
+  revision: null,
+  offset: 0,
+  length: 0,
+  lastLine: '',
+  problem: null,
+};
 
 /** Adds the complete lines after `cursor` to `lines`, and returns the position after them. */
 async function collectLines(
@@ -85,7 +93,13 @@ export async function readCloudChanges(
       return { ...START_CURSOR, revision, problem };
     }
     const position = await collectLines(text, cursor, lines, job);
-    return { ...position, revision, problem: position.offset < text.length ? 'incomplete' : null };
+    const { length } = text;
+    return {
+      ...position,
+      revision,
+      length,
+      problem: position.offset < length ? 'incomplete' : null,
+    };
   }
 
   for (const file of files) {
