@@ -7,6 +7,7 @@ import { parseArgs } from 'node:util';
 
 const OUTPUT_PATH = 'src/app/Settings/licenses.generated.json';
 const LICENSE_FILE_PATTERN = /^(licen[cs]e|copying|notice)([.-].*)?$/i;
+const HORIZONTAL_RULE_PATTERN = /^[-=*_]{4,}\s*$/gm;
 
 interface Component {
   readonly name: string;
@@ -93,6 +94,7 @@ function generateLicenseList(): string {
       name,
       license,
       paragraphIndexes: text
+        .replace(HORIZONTAL_RULE_PATTERN, '')
         .trim()
         .split(/\n\s*\n/)
         .map(paragraph => getParagraphIndex(paragraph.replace(/\s+/g, ' ').trim())),

@@ -8,6 +8,7 @@ import { ListRow } from '@components/ListRow';
 import { Section } from '@components/Section';
 import { SwitchRow } from '@components/SwitchRow';
 import { Text } from '@components/Text';
+import { getClockWarning } from '@core/clockCorrection';
 import { MAX_MANUAL_OFFSET_MS } from '@core/profile';
 import { useCorrectedTime } from '@hooks/useCorrectedTime';
 import { usePlatform } from '@hooks/usePlatform';
@@ -65,7 +66,8 @@ function NetworkTimeSection(): ReactElement {
   const { clock } = useServices();
   const state = useStore(clock.store);
   const ntpHost = useSetting('ntpHost');
-  const isGood = state.networkOffsetMs !== null && state.warning === null;
+  const isGood =
+    state.networkOffsetMs !== null && getClockWarning(state.networkOffsetMs, null) === null;
   return (
     <Section title="Network time">
       <ExplanationRow

@@ -27,7 +27,7 @@ export function ConnectRadioScreen(): ReactElement {
         <ExplanationRow
           icon="radio"
           title="Upper sideband, widest filter"
-          text="Use USB or USB data mode on every band. Turn off noise reduction, notch and speech compression."
+          text="Use upper sideband or its data mode on every band. Turn off noise reduction, notch and speech compression."
         />
         <ExplanationRow
           icon="station"

@@ -9,9 +9,9 @@ const RAMP_CHANNELS = WATERFALL_RAMP.map(color =>
 /** Above 1, weak signals get more of the ramp, and strong ones saturate gradually. */
 const COMPRESSION_EXPONENT = 1.2;
 
-/** The power above the floor that reaches the last colour: 72 dB at contrast 1, 25 dB at 10. */
+/** The power above the floor that reaches the last colour: 64 dB at contrast 1, 22 dB at 10. */
 function getDynamicRangeDb(contrast: number): number {
-  return 72 * 0.89 ** (contrast - 1);
+  return 64 * 0.89 ** (contrast - 1);
 }
 
 /** Returns the red, green and blue bytes of every level, for a `contrast` in 1..10. */
