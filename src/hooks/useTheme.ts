@@ -1,17 +1,16 @@
-import { useSyncExternalStore } from 'react';
 import { Appearance } from 'react-native';
+import { create } from 'zustand';
 
 import { type Colors, DARK_COLORS, LIGHT_COLORS } from '@theme/colors';
 
-function subscribeToAppearance(listener: () => void): () => void {
-  const subscription = Appearance.addChangeListener(listener);
-  return () => subscription.remove();
-}
-
-/** react-native-web's useColorScheme subscribes again on each render, and can miss a change. */
-export function useIsDark(): boolean {
-  return useSyncExternalStore(subscribeToAppearance, () => Appearance.getColorScheme() === 'dark');
-}
+/**
+ * One subscription for every component. With `useColorScheme`, each reads the system's value as it
+ * renders, and in Chromium such a read can swallow the change event and leave the themes mixed.
+ */
+export const useIsDark = create<boolean>(set => {
+  Appearance.addChangeListener(({ colorScheme }) => set(colorScheme === 'dark'));
+  return Appearance.getColorScheme() === 'dark';
+});
 
 export function useColors(): Colors {
   return useIsDark() ? DARK_COLORS : LIGHT_COLORS;
