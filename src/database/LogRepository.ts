@@ -2,7 +2,7 @@ import { Database } from '@nozbe/watermelondb';
 import type { BatchOperation } from '@nozbe/watermelondb/adapters/type';
 
 import type { LogEntry } from '@appTypes/LogEntry';
-import { ALL_TIME, type LogFilter, type TimeRange } from '@core/log/filter';
+import { ALL_TIME, intersectRanges, type LogFilter, type TimeRange } from '@core/log/filter';
 import type { ContactSummary } from '@core/log/LogTotals';
 import type { DatabaseDriver } from '@platform/DatabaseDriver';
 
@@ -200,13 +200,7 @@ export class LogRepository {
 
   /** Returns the part of `filter` that lies inside `bounds`. */
   private createSelection(filter: LogFilter, bounds: TimeRange): RowSelection {
-    const timeRanges = (filter.timeRanges ?? [ALL_TIME])
-      .map(({ fromMs, toMs }) => ({
-        fromMs: Math.max(fromMs, bounds.fromMs),
-        toMs: Math.min(toMs, bounds.toMs),
-      }))
-      .filter(range => range.fromMs <= range.toMs)
-      .sort((left, right) => left.fromMs - right.fromMs);
+    const timeRanges = intersectRanges(filter.timeRanges ?? [ALL_TIME], bounds);
     return { ...filter, timeRanges, generation: this.manifest.generation };
   }
 }

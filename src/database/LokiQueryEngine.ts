@@ -1,13 +1,20 @@
 import type { Database } from '@nozbe/watermelondb';
 
-import type { TimeRange } from '@core/log/filter';
+import { ALL_TIME, intersectRanges, type TimeRange } from '@core/log/filter';
 
 import type { LogRow, SummaryRow } from './logRow';
-import type { QueryEngine, RowHandler, RowSelection, SortOrder } from './QueryEngine';
+import {
+  findCursorMs,
+  type QueryEngine,
+  type RowHandler,
+  type RowSelection,
+  type SortOrder,
+} from './QueryEngine';
 import { LOG_TABLE } from './schema';
 
 /** About a year. */
 const RANGE_BUCKET_MS = 2 ** 35;
+const SAMPLE_ROW_COUNT = 4000;
 
 /** The part of LokiJS's Collection that is used here; WatermelonDB ships no types for it. */
 interface LokiCollection {
@@ -128,7 +135,17 @@ export class LokiQueryEngine implements QueryEngine {
   }
 
   async fetchRows(selection: RowSelection, order: SortOrder, limit: number): Promise<LogRow[]> {
-    return takeFirstRows(selectRows(this.collection.data, selection), order, limit);
+    const { data } = this.collection;
+    // The result can end no later than a sample's does, which leaves far fewer matches to sort.
+    const sample =
+      order === 'asc' ? data.slice(0, SAMPLE_ROW_COUNT) : data.slice(-SAMPLE_ROW_COUNT);
+    const endMs = findCursorMs(takeFirstRows(selectRows(sample, selection), order, limit), limit);
+    const bounds =
+      order === 'asc'
+        ? { ...ALL_TIME, toMs: endMs ?? ALL_TIME.toMs }
+        : { ...ALL_TIME, fromMs: endMs ?? ALL_TIME.fromMs };
+    const timeRanges = intersectRanges(selection.timeRanges, bounds);
+    return takeFirstRows(selectRows(data, { ...selection, timeRanges }), order, limit);
   }
 
   async scanSummaryRows(generation: number, onRows: RowHandler<SummaryRow>): Promise<void> {

@@ -83,3 +83,19 @@ test('counts the entries that are not yet uploaded', async () => {
 
   expect(await repository.countEntries({ qrzUploaded: false })).toBe(1);
 });
+
+test('pages and scans a log of 12,000 entries in order of time', async () => {
+  const repository = await openRepository();
+  const times = Array.from({ length: 12_000 }, (_, index) => NOW_MS + ((index * 7919) % 5000));
+  await repository.insertEntries(
+    times.map((qsoDateMs, index) => createEntry(`${index}`, { qsoDateMs })),
+  );
+  const expected = [...times].sort((left, right) => left - right);
+
+  const paged = await fetchAllPages(repository, {}, 500);
+  const scanned = [];
+  await repository.scanEntries({}, entries => void scanned.push(...entries));
+
+  expect(paged.map(entry => entry.qsoDateMs).reverse()).toEqual(expected);
+  expect(scanned.map(entry => entry.qsoDateMs)).toEqual(expected);
+});

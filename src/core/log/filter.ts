@@ -23,3 +23,14 @@ export const ALL_TIME: TimeRange = {
   fromMs: Date.UTC(MIN_QSO_YEAR, 0, 1),
   toMs: Date.UTC(10_000, 0, 1) - 1,
 };
+
+/** Returns the parts of `ranges` that lie inside `bounds`, oldest first. */
+export function intersectRanges(ranges: readonly TimeRange[], bounds: TimeRange): TimeRange[] {
+  return ranges
+    .map(({ fromMs, toMs }) => ({
+      fromMs: Math.max(fromMs, bounds.fromMs),
+      toMs: Math.min(toMs, bounds.toMs),
+    }))
+    .filter(range => range.fromMs <= range.toMs)
+    .sort((left, right) => left.fromMs - right.fromMs);
+}
