@@ -3,6 +3,7 @@ import type { Platform } from '@platform/Platform';
 
 import { SimulatedBand } from './band';
 import { createAudioStandIns } from './standIns/audioStandIns';
+import { createDesktopStandIns } from './standIns/desktopStandIns';
 import { createDeviceStandIns } from './standIns/deviceStandIns';
 import { createNetworkStandIns } from './standIns/networkStandIns';
 import { createProStandIns } from './standIns/proStandIns';
@@ -35,11 +36,21 @@ export function createDevEnvironment({
   const device = createDeviceStandIns(host);
   const network = createNetworkStandIns(host, band);
   const pro = createProStandIns(host);
+  const desktop =
+    host.deviceKind === 'desktop' ? createDesktopStandIns({ ...host, ...audio.members }) : null;
   return {
     band,
-    platform: { ...host, ...audio.members, ...device.members, ...network.members, ...pro.members },
+    platform: {
+      ...host,
+      ...audio.members,
+      ...device.members,
+      ...network.members,
+      ...pro.members,
+      ...desktop?.members,
+    },
     devControls: new DevControls([
       ...audio.controls,
+      ...(desktop?.controls ?? []),
       ...device.controls,
       ...network.controls,
       ...pro.controls,

@@ -24,11 +24,12 @@ const MIN_FRAMED_WIDTH = 640;
 
 const root = createRoot(document.getElementById('root') as HTMLElement);
 const query = Object.fromEntries(new URLSearchParams(location.search));
+const deviceKind = query.device === 'desktop' ? 'desktop' : 'ios';
 
 async function renderApp(): Promise<void> {
   const clock = query.speed ? new ScaledClock(Number(query.speed)) : systemClock;
   const { platform, devControls } = createDevEnvironment({
-    host: createBrowserHost(clock, query.serverUrl ?? DEV_SERVER_URL),
+    host: createBrowserHost(clock, query.serverUrl ?? DEV_SERVER_URL, deviceKind),
     stationDecoderHost: new WorkerDecoderHost(),
     missProbability: query.missProbability ? Number(query.missProbability) : undefined,
   });
@@ -40,5 +41,10 @@ async function renderApp(): Promise<void> {
 if (query.frame === 'none' || window.innerWidth < MIN_FRAMED_WIDTH) {
   void renderApp();
 } else {
-  root.render(<PhoneFrame appUrl={`?${new URLSearchParams({ ...query, frame: 'none' })}`} />);
+  root.render(
+    <PhoneFrame
+      isDesktop={deviceKind === 'desktop'}
+      appUrl={`?${new URLSearchParams({ ...query, frame: 'none' })}`}
+    />,
+  );
 }

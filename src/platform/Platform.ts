@@ -10,13 +10,16 @@ import type { CloudStore } from './CloudStore';
 import type { DatabaseDriver } from './DatabaseDriver';
 import type { DecoderHost } from './DecoderHost';
 import type { FileStore } from './FileStore';
+import type { HaltKey } from './HaltKey';
 import type { IconGlyph } from './IconGlyph';
 import type { KeyValueStore } from './KeyValueStore';
 import type { MapView } from './MapView';
 import type { MicrophonePermission } from './MicrophonePermission';
 import type { NetworkMonitor } from './NetworkMonitor';
 import type { QrzClient } from './QrzClient';
+import type { RadioControl } from './RadioControl';
 import type { ServerConnection } from './ServerConnection';
+import type { SystemAudio } from './SystemAudio';
 import type { UdpClient } from './UdpClient';
 import type { WakeLock } from './WakeLock';
 
@@ -53,6 +56,12 @@ export interface Platform {
   readonly qrzClient: QrzClient;
   /** iCloud. null on other devices than iOS. */
   readonly cloudStore: CloudStore | null;
+
+  /** null on phones, as are the next two. */
+  readonly radioControl: RadioControl | null;
+  readonly haltKey: HaltKey | null;
+  /** Also null where the operating system offers no loopback. */
+  readonly systemAudio: SystemAudio | null;
 
   readonly IconGlyph: IconGlyph;
   /** The system's map. Without one, the app draws its own. */

@@ -4,11 +4,13 @@ import { type CommunityServices, createCommunityServices } from './community';
 import { createLogServices, type LogServices } from './log';
 import { createProServices, type ProServices } from './pro';
 import { ProfileService } from './ProfileService';
+import { createRadioServices, type RadioServices } from './radio';
 import type { Service } from './Service';
 import { createStationServices, type StationServices } from './station';
 import { WaterfallService } from './waterfall/WaterfallService';
 
-export interface Services extends LogServices, StationServices, CommunityServices, ProServices {
+export interface Services
+  extends LogServices, StationServices, CommunityServices, ProServices, RadioServices {
   readonly profile: ProfileService;
   readonly waterfall: WaterfallService;
   /** Loads the stored state and starts every service, dependencies first. */
@@ -32,12 +34,19 @@ export function createServices(platform: Platform): Services {
     log: log.services,
     station: station.services,
   });
+  const radio = createRadioServices({
+    platform,
+    profile,
+    entitlement: pro.services.entitlement,
+    station: station.services,
+  });
   const startOrder: Service[] = [
     ...log.startOrder,
     ...station.startOrder,
     waterfall,
     ...community.startOrder,
     ...pro.startOrder,
+    ...radio.startOrder,
   ];
 
   return {
@@ -47,6 +56,7 @@ export function createServices(platform: Platform): Services {
     ...station.services,
     ...community.services,
     ...pro.services,
+    ...radio.services,
     async start() {
       await profile.load();
       for (const service of startOrder) {

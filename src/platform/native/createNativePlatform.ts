@@ -65,6 +65,10 @@ export function createNativePlatform({ serverUrl, hasSystemMap }: BuildSettings)
     qrzClient: new HttpQrzClient({ url: QRZ_API_URL, clock: systemClock, fetch }),
     cloudStore: isIos ? new ICloudStore() : null,
 
+    radioControl: null,
+    haltKey: null,
+    systemAudio: null,
+
     IconGlyph: isIos ? SymbolGlyph : MaterialGlyph,
     MapView: hasSystemMap ? SystemMapView : null,
     RootOverlay,

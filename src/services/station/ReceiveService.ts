@@ -81,6 +81,7 @@ export class ReceiveService implements Service {
   private stream: Stream = { id: 0, mode: 'FT8', dialFreqHz: 0, startMs: 0 };
   private batch: Decode[] = [];
   private partner: PartnerPrior | null = null;
+  private isDialKnown = true;
 
   constructor(private readonly dependencies: ReceiveDependencies) {
     this.batchTimer = new Timer(dependencies.platform.clock);
@@ -132,6 +133,14 @@ export class ReceiveService implements Service {
     }
   }
 
+  /** While false, the radio is not on the profile's dial frequency, so decodes are dropped. */
+  setDialKnown(isDialKnown: boolean): void {
+    if (isDialKnown !== this.isDialKnown) {
+      this.isDialKnown = isDialKnown;
+      this.startStream();
+    }
+  }
+
   private startStream(): void {
     const { clock, decoder, profile } = this.dependencies;
     this.flushBatch();
@@ -171,7 +180,9 @@ export class ReceiveService implements Service {
       return;
     }
     if (event.type === 'decode') {
-      this.addDecode(event.decode);
+      if (this.isDialKnown) {
+        this.addDecode(event.decode);
+      }
     } else if (event.type === 'spectrum') {
       const { audio, transmit } = this.dependencies;
       audio.levelMeter.addReading(event, transmit.isTransmitting());
