@@ -23,7 +23,7 @@ CREATE TABLE exporters (
     receiver_call   text NOT NULL,
     observation_id  bigint NOT NULL,
     sequence_number bigint NOT NULL,
-    history         json,
+    history         bytea NOT NULL,
     locked_until    timestamptz NOT NULL,
     PRIMARY KEY (account_id, receiver_call)
 );

@@ -112,14 +112,14 @@ func (s *Sandbox) deleteRedisKeys(ctx context.Context) (err error) {
 	// asynq puts the queue's name, and with it the prefix, inside its own keys.
 	for _, pattern := range []string{redis.AddPrefix("*"), "asynq:{" + redis.AddPrefix("*")} {
 		keys := redis.Scan(ctx, 0, pattern, 1000).Iterator()
-		for keys.Next(ctx) {
-			err = errors.Join(err, redis.Del(ctx, keys.Val()).Err())
+		for key := range keys.Vals(ctx) {
+			err = errors.Join(err, redis.Del(ctx, key).Err())
 		}
 		err = errors.Join(err, keys.Err())
 	}
 	queues := redis.SScan(ctx, "asynq:queues", 0, redis.AddPrefix("*"), 1000).Iterator()
-	for queues.Next(ctx) {
-		err = errors.Join(err, redis.SRem(ctx, "asynq:queues", queues.Val()).Err())
+	for queue := range queues.Vals(ctx) {
+		err = errors.Join(err, redis.SRem(ctx, "asynq:queues", queue).Err())
 	}
 	return errors.Join(err, queues.Err())
 }

@@ -20,12 +20,12 @@ const (
 // History holds the last reported spot of each callsign for one receiver.
 type History map[string]HistoryEntry
 
-// HistoryEntry has short keys because a receiver's History is stored with each batch.
+// HistoryEntry is stored with encoding/gob, which matches fields by name: do not rename them.
 type HistoryEntry struct {
-	Band    string       `json:"b"`
-	Mode    api.SpotMode `json:"m"`
-	Grid    string       `json:"g"`
-	UnixSec int64        `json:"t"`
+	Band    string
+	Mode    api.SpotMode
+	Grid    string
+	UnixSec int64
 }
 
 // SelectSpots returns the spots that may be reported at now, oldest first, and the history that results from reporting them.

@@ -34,7 +34,7 @@ type exporter struct {
 	ReceiverCall   string    `gorm:"primaryKey"`
 	ObservationID  uint32
 	SequenceNumber uint32
-	History        pskreporter.History `gorm:"serializer:json"`
+	History        pskreporter.History `gorm:"serializer:gob"`
 	LockedUntil    time.Time
 }
 
