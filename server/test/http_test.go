@@ -139,7 +139,7 @@ func TestTrustedProxyIdentifiesTheClient(t *testing.T) {
 
 func TestCORSHeadersAreSentToAllowedOriginsOnly(t *testing.T) {
 	server := startServer(t)
-	const origin = "http://localhost:5173"
+	const origin = "app://faintwave"
 
 	preflight := server.send("OPTIONS", "/presence", "", nil, "Origin", origin, "Access-Control-Request-Method", "DELETE")
 	failure := server.send("GET", "/account", "", nil, "Origin", origin)
@@ -150,6 +150,14 @@ func TestCORSHeadersAreSentToAllowedOriginsOnly(t *testing.T) {
 	assert.Equal(t, origin, failure.header.Get("Access-Control-Allow-Origin"))
 	assert.Equal(t, "Retry-After", failure.header.Get("Access-Control-Expose-Headers"))
 	assert.Empty(t, foreign.header.Get("Access-Control-Allow-Origin"))
+}
+
+func TestDevDependenciesAllowLoopbackOrigins(t *testing.T) {
+	server := startServer(t)
+
+	for _, origin := range []string{"http://localhost:5173", "http://127.0.0.1:4173", "http://[::1]:5173"} {
+		assert.Equal(t, origin, server.send("GET", "/healthz", "", nil, "Origin", origin).header.Get("Access-Control-Allow-Origin"))
+	}
 }
 
 func TestShutdownLetsARunningRequestFinish(t *testing.T) {

@@ -8,7 +8,6 @@ import (
 	"net"
 	"os"
 	"os/signal"
-	"slices"
 	"syscall"
 	"time"
 
@@ -46,11 +45,10 @@ func run(logger *slog.Logger, logLevel *slog.LevelVar) (err error) {
 		return err
 	}
 	server, err := app.New(ctx, cfg, app.Dependencies{
-		Mailer:          mailer.NewSMTPSender(cfg.SMTP),
-		AppleRoot:       appleRoot,
-		IsOriginAllowed: func(origin string) bool { return slices.Contains(cfg.CORSOrigins, origin) },
-		Now:             time.Now,
-		Logger:          logger,
+		Mailer:    mailer.NewSMTPSender(cfg.SMTP),
+		AppleRoot: appleRoot,
+		Now:       time.Now,
+		Logger:    logger,
 	})
 	if err != nil {
 		return err

@@ -40,11 +40,12 @@ const (
 
 // Dependencies holds what an entry point chooses.
 type Dependencies struct {
-	Mailer          mailer.Sender
-	AppleRoot       *x509.Certificate
-	IsOriginAllowed func(origin string) bool
-	Now             func() time.Time
-	Logger          *slog.Logger
+	Mailer    mailer.Sender
+	AppleRoot *x509.Certificate
+	Now       func() time.Time
+	Logger    *slog.Logger
+	// IsExtraOriginAllowed, if set, allows origins in addition to Config.CORSOrigins.
+	IsExtraOriginAllowed func(origin string) bool
 }
 
 // App is one server instance.

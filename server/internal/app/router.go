@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"log/slog"
 	"runtime/debug"
+	"slices"
 	"strconv"
 	"time"
 
@@ -44,7 +45,7 @@ func (a *App) createRouter() *fiber.App {
 		a.logRequest,
 		recover.New(recover.Config{EnableStackTrace: true, StackTraceHandler: a.logPanic}),
 		cors.New(cors.Config{
-			AllowOriginsFunc: a.deps.IsOriginAllowed,
+			AllowOriginsFunc: a.isOriginAllowed,
 			AllowHeaders:     "Authorization, Content-Type",
 			ExposeHeaders:    fiber.HeaderRetryAfter,
 			MaxAge:           corsMaxAgeSec,
@@ -62,6 +63,13 @@ func (a *App) createRouter() *fiber.App {
 	a.hub.AddRoutes(router)
 	a.receipts.AddRoutes(router)
 	return router
+}
+
+func (a *App) isOriginAllowed(origin string) bool {
+	if slices.Contains(a.cfg.CORSOrigins, origin) {
+		return true
+	}
+	return a.deps.IsExtraOriginAllowed != nil && a.deps.IsExtraOriginAllowed(origin)
 }
 
 func (a *App) handleReadiness(c *fiber.Ctx) error {

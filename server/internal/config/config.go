@@ -16,7 +16,10 @@ import (
 	"golang.org/x/crypto/bcrypt"
 )
 
-const minTokenSecretBytes = 32
+const (
+	minTokenSecretBytes = 32
+	desktopAppOrigin    = "app://faintwave"
+)
 
 // Config holds every setting. docs/server.md describes each environment variable.
 type Config struct {
@@ -91,6 +94,7 @@ func NewDefault() Config {
 		RequestTimeout:        3 * time.Second,
 		RequestsPerMinute:     600,
 		AuthRequestsPerMinute: 30,
+		CORSOrigins:           []string{desktopAppOrigin},
 		SMTP:                  SMTP{Port: 587, TLS: TLSModeStartTLS},
 		PSKReporter:           PSKReporter{Timeout: 10 * time.Second, RetryDelay: 2 * time.Minute},
 		PollInterval:          time.Second,

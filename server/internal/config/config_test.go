@@ -20,14 +20,14 @@ func newMinimalEnvironment() map[string]string {
 	}
 }
 
-func TestDefaultsContactNoOutsideHostAndTrustNobody(t *testing.T) {
+func TestDefaultsContactNoOutsideHostAndTrustNoProxy(t *testing.T) {
 	cfg, err := Load(newMinimalEnvironment())
 
 	require.NoError(t, err)
 	assert.Empty(t, cfg.PSKReporter.Address)
 	assert.Empty(t, cfg.PSKReporter.FeedURL)
 	assert.Empty(t, cfg.TrustedProxies)
-	assert.Empty(t, cfg.CORSOrigins)
+	assert.Equal(t, []string{"app://faintwave"}, cfg.CORSOrigins)
 	assert.Equal(t, TLSModeStartTLS, cfg.SMTP.TLS)
 }
 

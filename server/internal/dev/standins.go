@@ -39,11 +39,11 @@ func (s *StandIns) Configure(cfg config.Config) config.Config {
 // NewDependencies returns dependencies that use the stand-ins and allow every loopback origin.
 func (s *StandIns) NewDependencies(now func() time.Time, logger *slog.Logger) app.Dependencies {
 	return app.Dependencies{
-		Mailer:          s.Outbox,
-		AppleRoot:       s.Authority.Root.Certificate,
-		IsOriginAllowed: isLoopbackOrigin,
-		Now:             now,
-		Logger:          logger,
+		Mailer:               s.Outbox,
+		AppleRoot:            s.Authority.Root.Certificate,
+		IsExtraOriginAllowed: isLoopbackOrigin,
+		Now:                  now,
+		Logger:               logger,
 	}
 }
 
