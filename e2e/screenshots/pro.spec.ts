@@ -51,7 +51,9 @@ test('automation and sync', async ({ page }) => {
   await page.getByLabel('Loop message').fill('W9XYZ TEST');
   await captureScreen(page, 'pro-loop', PHONE_SIZES);
   await clickButton(page, 'Start loop');
+  await page.getByRole('switch', { name: 'TX Enable' }).click();
   await captureScreen(page, 'pro-station');
+  await clickButton(page, 'Halt TX');
 
   await openTab(page, 'Settings');
   await page.getByLabel(/back/i).click();

@@ -8,6 +8,7 @@ import { useServices } from '@hooks/useServices';
 import type { AutomationState } from '@services/pro/AutomationService';
 import type { TransmitService } from '@services/station/TransmitService';
 import { GUTTER, SPACING } from '@theme/layout';
+import { formatUtcTime } from '@utils/format';
 
 const REFRESH_INTERVAL_MS = 1000;
 
@@ -41,7 +42,7 @@ function ActiveBanner({ isAutoReplyOn, loop }: AutomationState): ReactElement {
       />
     );
   }
-  const schedule = pauseReason ?? `Every ${profile.getProfile().loopIntervalSlots} slots`;
+  const schedule = pauseReason ?? `Sends at ${formatUtcTime(loop.slotStartMs)} UTC`;
   return (
     <Banner
       kind={kind}

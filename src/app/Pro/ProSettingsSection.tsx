@@ -71,7 +71,7 @@ export function ProSettingsSection(): ReactElement {
       <ListRow
         icon="pro"
         title="Faintwave Pro"
-        value={isPro ? 'Unlocked' : 'Buy or restore'}
+        subtitle={isPro ? 'Unlocked' : 'Buy or restore'}
         onPress={() => navigation.navigate('Pro')}
       />
     </Section>

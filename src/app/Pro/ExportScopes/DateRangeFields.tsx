@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { z } from 'zod';
 
 import { FormTextField } from '@components/FormTextField';
@@ -8,6 +8,8 @@ import type { TimeRange } from '@core/log/filter';
 import type { dateRangeSchema } from '@core/pro/exportScope';
 import { SPACING } from '@theme/layout';
 
+/** Fits a date and the error icon at the default text size. */
+const MIN_FIELD_WIDTH = 148;
 const FIELD_LABELS = { from: 'First day (UTC)', to: 'Last day (UTC)' } as const;
 
 interface DateRangeFieldsProps {
@@ -15,6 +17,7 @@ interface DateRangeFieldsProps {
 }
 
 export function DateRangeFields({ form }: DateRangeFieldsProps): ReactElement {
+  const flexBasis = MIN_FIELD_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.fields}>
       {(['from', 'to'] as const).map(name => (
@@ -30,7 +33,7 @@ export function DateRangeFields({ form }: DateRangeFieldsProps): ReactElement {
           isOnCard
           // The order of the days is an error of `to` that a change of `from` can cause.
           onChangeText={() => void form.trigger()}
-          style={styles.field}
+          style={[styles.field, { flexBasis }]}
         />
       ))}
     </View>
@@ -38,6 +41,6 @@ export function DateRangeFields({ form }: DateRangeFieldsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  fields: { flexDirection: 'row', gap: SPACING.sm, padding: SPACING.md },
-  field: { flex: 1 },
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, padding: SPACING.md },
+  field: { flexGrow: 1, flexShrink: 1 },
 });

@@ -6,9 +6,11 @@ import { useStore } from 'zustand';
 
 import { Chip } from '@components/Chip';
 import { Section } from '@components/Section';
+import { findBandName } from '@core/band';
 import { formatUtcDate } from '@core/log/fieldValues';
 import { dateRangeSchema, type ExportScope } from '@core/pro/exportScope';
 import { usePlatform } from '@hooks/usePlatform';
+import { useSetting } from '@hooks/useProfile';
 import { useServices } from '@hooks/useServices';
 import { SPACING } from '@theme/layout';
 import { formatBand } from '@utils/format';
@@ -30,7 +32,8 @@ export function UnlockedScopes({ onExport }: { onExport(): void }): ReactElement
   const range = dateRangeSchema.safeParse(form.watch()).data;
   const bands = useLoggedBands();
   const [chosenBand, setChosenBand] = useState<string | null>(null);
-  const band = chosenBand ?? bands.at(0);
+  const currentBand = findBandName(useSetting('dialFreqHz'));
+  const band = chosenBand ?? bands.find(name => name === currentBand) ?? bands.at(0);
   const [kind, setKind] = useState<ExportScope['kind']>('all');
 
   const scopes: Record<ExportScope['kind'], ExportScope | null> = {

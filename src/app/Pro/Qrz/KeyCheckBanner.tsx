@@ -27,9 +27,7 @@ export function KeyCheckBanner(): ReactElement | null {
       />
     );
   }
-  const dates = startDate && endDate && `${startDate} to ${endDate}`;
-  const facts = [callsign, formatCount(contactCount, 'contact'), dates];
-  return (
-    <Banner kind="success" title="The key works" message={facts.filter(Boolean).join(' · ')} />
-  );
+  const summary = [callsign, formatCount(contactCount, 'contact')].filter(Boolean).join(' · ');
+  const dates = startDate && endDate ? `\nTakes ${startDate} to ${endDate}` : '';
+  return <Banner kind="success" title="The key works" message={summary + dates} />;
 }
