@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { CommunitySettingsSection } from '@app/Community/CommunitySettingsSection';
 import { ProSettingsSection } from '@app/Pro/ProSettingsSection';
+import { RadioSettingsSection } from '@app/Radio/RadioSettingsSection';
 import { ListRow } from '@components/ListRow';
 import { Screen } from '@components/Screen';
 import { Section } from '@components/Section';
@@ -21,6 +22,7 @@ export function SettingsListScreen(): ReactElement {
       <SettingsPage>
         <StationSection />
         <AudioSection />
+        <RadioSettingsSection />
         <TxSafetySection />
         <OperatingSection />
         <CommunitySettingsSection />

@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 import { CloudSyncScreen } from '@app/Pro/CloudSyncScreen';
 import { MessageLoopScreen } from '@app/Pro/MessageLoopScreen';
 import { QrzScreen } from '@app/Pro/Qrz/QrzScreen';
+import { BandHoppingScreen } from '@app/Radio/BandHoppingScreen';
+import { RadioControlScreen } from '@app/Radio/RadioControlScreen';
 import { useStackScreenOptions } from '@hooks/useStackScreenOptions';
 
 import { AboutScreen } from './AboutScreen';
@@ -63,6 +65,16 @@ export function SettingsStack(): ReactElement {
         name="CloudSync"
         component={CloudSyncScreen}
         options={{ title: 'iCloud sync' }}
+      />
+      <Stack.Screen
+        name="RadioControl"
+        component={RadioControlScreen}
+        options={{ title: 'Icom radio control' }}
+      />
+      <Stack.Screen
+        name="BandHopping"
+        component={BandHoppingScreen}
+        options={{ title: 'Band hopping' }}
       />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="Licenses" component={LicensesScreen} options={{ title: 'Licences' }} />

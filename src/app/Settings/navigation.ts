@@ -14,6 +14,8 @@ export type SettingsParamList = {
   MessageLoop: undefined;
   Qrz: undefined;
   CloudSync: undefined;
+  RadioControl: undefined;
+  BandHopping: undefined;
   About: undefined;
   Licenses: undefined;
   License: { name: string };

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
+import { RadioBanners } from '@app/Radio/RadioBanners';
+import { useRadioLink } from '@app/Radio/useRadio';
 import { Banner } from '@components/Banner';
 import { UnsavedContactsBanner } from '@components/UnsavedContactsBanner';
 import { useSetting } from '@hooks/useProfile';
@@ -20,7 +22,8 @@ function DialBanner(): ReactElement | null {
   const hasPermission = useStore(audio.store, state => state.permission === 'granted');
   const dialFreqHz = useSetting('dialFreqHz');
   const isDialConfirmed = useSetting('isDialConfirmed');
-  if (isDialConfirmed || !hasPermission) {
+  const isRadioControlled = useRadioLink().state !== 'off';
+  if (isDialConfirmed || isRadioControlled || !hasPermission) {
     return null;
   }
   return (
@@ -54,6 +57,7 @@ export function StationBanners(): ReactElement {
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
   return (
     <ScrollView style={[styles.scroll, { maxHeight }]} contentContainerStyle={styles.banners}>
+      <RadioBanners />
       <UnsavedContactsBanner />
       <CaptureBanner />
       <DeviceBanner />

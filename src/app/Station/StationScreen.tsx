@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AutomationBanner } from '@app/Pro/AutomationBanner';
+import { BandHopStatus } from '@app/Radio/BandHopStatus';
 import { WaterfallPanel } from '@app/Waterfall';
 import { Screen } from '@components/Screen';
 import { StationHeader } from '@components/StationHeader';
@@ -25,6 +26,7 @@ export function StationScreen({ navigation }: StationScreenProps): ReactElement 
       <StationHeader />
       <StationBanners />
       <AutomationBanner />
+      <BandHopStatus />
       <View style={[styles.panels, isWide && styles.widePanels]}>
         <DecodeTable onOpenHistory={() => navigation.navigate('History')} />
         <View style={isWide && styles.sidePanel}>

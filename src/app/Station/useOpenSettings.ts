@@ -1,6 +1,6 @@
 import { useRootNavigation } from '@hooks/useRootNavigation';
 
-type SettingsPage = 'Audio' | 'Clock' | 'ConnectRadio';
+type SettingsPage = 'Audio' | 'Clock' | 'ConnectRadio' | 'RadioControl';
 
 export function useOpenSettings(): (page: SettingsPage) => void {
   const navigation = useRootNavigation();
