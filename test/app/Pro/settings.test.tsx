@@ -32,6 +32,8 @@ describe('message loop', () => {
 
     expect(await screen.findByText('Looping “W9XYZ TEST”')).toBeOnTheScreen();
     expect(screen.getByText('Waiting for TX Enable')).toBeOnTheScreen();
+    await turnOnSwitch('TX Enable');
+    expect(screen.getByText('Sends at 12:00:15 UTC')).toBeOnTheScreen();
   });
 
   test('refuses a message that cannot be sent', async () => {
