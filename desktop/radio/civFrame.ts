@@ -50,7 +50,7 @@ export class CivFrameParser {
     this.previousByte = byte;
     this.content = null;
     if (byte === JAM) {
-      return previousByte === JAM ? null : 'collision';
+      return 'collision';
     }
     if (byte === TERMINATOR && content && content.length >= MIN_FRAME_LENGTH) {
       const [to, from, ...body] = content;

@@ -4,7 +4,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { Unsubscribe } from '@appTypes/Unsubscribe';
 import { findBandName } from '@core/band';
 import { getConnection, isPttUsed, type RadioSettings } from '@core/radio/settings';
-import type { RadioStatus } from '@core/radio/status';
+import { findRadioBlocker, type RadioStatus } from '@core/radio/status';
 import type { Platform } from '@platform/Platform';
 import {
   type PttFault,
@@ -226,7 +226,11 @@ export class RadioService implements Service {
   }
 
   private followStatus(status: RadioStatus): void {
-    const { profile, station } = this.dependencies;
+    const { profile, radioSettings, station } = this.dependencies;
+    const blocker = findRadioBlocker(status, radioSettings.getSettings().model);
+    if (blocker && station.transmit.isTransmitting()) {
+      station.transmit.halt();
+    }
     if (!shallow(status, this.getStatus())) {
       this.store.setState({ link: { state: 'connected', status } });
     }

@@ -1,0 +1,68 @@
+import path from 'node:path';
+
+import { app, BrowserWindow, Menu, nativeTheme, type Session, shell } from 'electron';
+
+import { WIDE_LAYOUT_MIN_WIDTH } from '@theme/layout';
+
+const ALLOWED_PERMISSIONS = ['media', 'speaker-selection', 'display-capture', 'persistent-storage'];
+
+function configureSession(session: Session): void {
+  session.setPermissionCheckHandler((_, permission) => ALLOWED_PERMISSIONS.includes(permission));
+  session.setPermissionRequestHandler((_, permission, respond, details) => {
+    const isCamera = 'mediaTypes' in details && details.mediaTypes?.includes('video');
+    respond(ALLOWED_PERMISSIONS.includes(permission) && !isCamera);
+  });
+  // A display stream must have video. Our own frame supplies it, so the screen is never captured.
+  session.setDisplayMediaRequestHandler(({ frame }, respond) =>
+    respond(frame ? { video: frame, audio: 'loopback' } : {}),
+  );
+}
+
+export function createWindow(): BrowserWindow {
+  const window = new BrowserWindow({
+    width: 1280,
+    height: 820,
+    minWidth: WIDE_LAYOUT_MIN_WIDTH / 2,
+    minHeight: 600,
+    autoHideMenuBar: true,
+    backgroundColor: nativeTheme.shouldUseDarkColors ? 'black' : 'white',
+    webPreferences: {
+      preload: path.join(app.getAppPath(), 'preload.js'),
+      contextIsolation: true,
+      sandbox: true,
+      nodeIntegration: false,
+      // Slot timers must stay exact while the window is hidden.
+      backgroundThrottling: false,
+      autoplayPolicy: 'no-user-gesture-required',
+      // The spell checker downloads its dictionaries.
+      spellcheck: false,
+    },
+  });
+  const { webContents } = window;
+  configureSession(webContents.session);
+  webContents.on('will-navigate', event => event.preventDefault());
+  webContents.setWindowOpenHandler(({ url }) => {
+    if (url.startsWith('https://')) {
+      void shell.openExternal(url);
+    }
+    return { action: 'deny' };
+  });
+  Menu.setApplicationMenu(
+    Menu.buildFromTemplate([
+      { role: process.platform === 'darwin' ? 'appMenu' : 'fileMenu' },
+      { role: 'editMenu' },
+      {
+        label: 'View',
+        submenu: [
+          { role: 'resetZoom' },
+          { role: 'zoomIn' },
+          { role: 'zoomOut' },
+          { role: 'togglefullscreen' },
+          { role: 'toggleDevTools', visible: !app.isPackaged, enabled: !app.isPackaged },
+        ],
+      },
+      { role: 'windowMenu' },
+    ]),
+  );
+  return window;
+}
