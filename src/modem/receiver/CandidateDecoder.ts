@@ -1,8 +1,9 @@
 /** Synchronises to one candidate or expected station, and hands it to the decoding attempts. */
 import { type ComplexArray, createComplexArray } from '../dsp/complex';
-import { AttemptSequence } from './decoding/AttemptSequence';
+import { type AttemptContext, AttemptSequence } from './decoding/AttemptSequence';
 import type { AcceptedCodeword, SlotPriors } from './decoding/CodewordSearch';
 import { ChannelTracker, SPREADS_HZ } from './demodulation/ChannelTracker';
+import { findActiveRange } from './demodulation/findActiveRange';
 import { NoiseWeights } from './demodulation/NoiseWeights';
 import { ToneGrid } from './demodulation/ToneGrid';
 import { type Alignment, convertDtToSample, type FrameFormat, type PerMode } from './frameFormat';
@@ -16,7 +17,9 @@ import { FineSync, selectLikelier, type SyncEstimate } from './sync/FineSync';
 import { KnownToneSync } from './sync/KnownToneSync';
 
 /** A signal at the decoding threshold scores higher than this in `CoarseSync`. */
-const MIN_COARSE_SCORE: PerMode<number> = { FT8: 163, FT4: 153 };
+const MIN_COARSE_SCORE: PerMode<number> = { FT8: 150, FT4: 150 };
+/** A strong signal with a single Costas array reaches this candidate score. */
+const MIN_PARTIAL_CANDIDATE_SCORE: PerMode<number> = { FT8: 22, FT4: 12 };
 const MIN_TARGET_EVIDENCE_NATS = 8;
 /** A station's time offset repeats within this tolerance. */
 const TARGET_DT_TOLERANCE_SEC = 0.1;
@@ -62,14 +65,15 @@ export class CandidateDecoder {
     this.spectrum.extractNarrowBaseband(baseBin, this.baseband);
     this.grid.knownTones = this.format.costasTones;
     const coarse = this.selectCoarsePeak(startSample);
-    if (!coarse) return undefined;
+    if (!coarse) {
+      return undefined;
+    }
     const freqHz = this.spectrum.getFreqHz(baseBin, coarse.freqTones);
-    const accepted = this.attempts.decodeCoarse(coarse, {
-      priors,
-      freqHz,
-      isThorough,
-      isTarget: false,
-    });
+    const context = { priors, freqHz, isThorough, isTarget: false };
+    const isStrong = candidate.score > MIN_PARTIAL_CANDIDATE_SCORE[this.format.mode];
+    const accepted =
+      this.attempts.decodeCoarse(coarse, context) ??
+      (isThorough && isStrong ? this.decodePartialFrame(coarse, context) : undefined);
     return accepted && this.createDetection(accepted, baseBin);
   }
 
@@ -86,7 +90,9 @@ export class CandidateDecoder {
       convertDtToSample(format, (dtSec ?? 0) - toleranceSec),
       convertDtToSample(format, (dtSec ?? 0) + toleranceSec),
     );
-    if (peaks.length === 0) return undefined;
+    if (peaks.length === 0) {
+      return undefined;
+    }
     this.grid.knownTones = knownTones;
     const fine = peaks
       .map(peak => {
@@ -94,7 +100,9 @@ export class CandidateDecoder {
         return this.fineSync.refinePeak(peak, peak.isStable);
       })
       .reduce(selectLikelier);
-    if (fine.logEvidence < MIN_TARGET_EVIDENCE_NATS) return undefined;
+    if (fine.logEvidence < MIN_TARGET_EVIDENCE_NATS) {
+      return undefined;
+    }
     const accepted = this.attempts.decodeFine(fine, {
       priors,
       freqHz,
@@ -102,6 +110,26 @@ export class CandidateDecoder {
       isTarget: true,
     });
     return accepted && this.createDetection(accepted, baseBin);
+  }
+
+  /** For a transmitter that was keyed late or stopped early, whose silence would mislead the tracker. */
+  private decodePartialFrame(
+    coarse: Alignment,
+    context: AttemptContext,
+  ): AcceptedCodeword | undefined {
+    const { grid, fineSync, noiseWeights } = this;
+    // One or two Costas arrays cannot measure drift.
+    const alignment = { ...coarse, driftTones: 0 };
+    noiseWeights.loadGrid(alignment);
+    grid.activeRange = findActiveRange(grid);
+    if (!grid.activeRange) {
+      return undefined;
+    }
+    noiseWeights.loadGrid(alignment);
+    const fine = fineSync.refineEstimate(fineSync.evaluateAlignment(alignment));
+    const accepted = this.attempts.decodeFine(fine, context);
+    grid.activeRange = undefined;
+    return accepted;
   }
 
   private createDetection(accepted: AcceptedCodeword, baseBin: number): Detection {
@@ -125,7 +153,9 @@ export class CandidateDecoder {
       .filter(({ score }) => score > MIN_COARSE_SCORE[this.format.mode])
       .sort((a, b) => a.score - b.score)
       .map(evaluatePeak);
-    if (estimates.length === 0) return undefined;
+    if (estimates.length === 0) {
+      return undefined;
+    }
     const best = estimates.reduce(selectLikelier);
     return best === estimates[estimates.length - 1] ? best : evaluatePeak(best);
   }

@@ -98,7 +98,9 @@ export class SlotDecoder {
     yield* spectrum.appendAudio(repairGaps(input.audio, this.gaps));
     const receivedSymbols =
       spectrum.countReceivedSamples(0, spectrum.endSample) / SAMPLES_PER_SYMBOL;
-    if (receivedSymbols < MIN_RECEIVED_FRAME_FRACTION * this.format.symbolCount) return;
+    if (receivedSymbols < MIN_RECEIVED_FRAME_FRACTION * this.format.symbolCount) {
+      return;
+    }
     this.priors.informed.addTemplates(input.templates);
     yield* this.searchTargets(partnerTargets);
     yield* canceller.extendSubtractions();
@@ -112,10 +114,16 @@ export class SlotDecoder {
           plan: { ...plan, passes: [RESTART_PASS, ...plan.passes] },
         });
       }
-      if (pass.searchesPredictions) yield* this.searchTargets(input.predictedTargets);
-      if (canceller.signals.length === previousCount && pass.isThorough) break;
+      if (pass.searchesPredictions) {
+        yield* this.searchTargets(input.predictedTargets);
+      }
+      if (canceller.signals.length === previousCount && pass.isThorough) {
+        break;
+      }
     }
-    if (canceller.signals.length > initialCount) yield* this.searchTargets(partnerTargets);
+    if (canceller.signals.length > initialCount) {
+      yield* this.searchTargets(partnerTargets);
+    }
   }
 
   private clearSpectrum(): void {
@@ -126,9 +134,13 @@ export class SlotDecoder {
 
   /** Returns true if a gap was found; the spectrum must then be rebuilt from the repaired audio. */
   private *detectGap(): Steps<boolean> {
-    if (this.gaps.length >= MAX_GAP_COUNT) return false;
+    if (this.gaps.length >= MAX_GAP_COUNT) {
+      return false;
+    }
     const gap = yield* this.gapDetector.findGap(this.canceller.signals);
-    if (!gap) return false;
+    if (!gap) {
+      return false;
+    }
     this.gaps.push(gap);
     this.clearSpectrum();
     return true;
@@ -138,10 +150,13 @@ export class SlotDecoder {
     const { signals } = this.canceller;
     for (const target of targets) {
       const isInBand = target.freqHz >= MIN_FREQ_HZ / 2 && target.freqHz <= MAX_FREQ_HZ;
-      if (!isInBand || signals.some(({ payload }) => matchesPattern(target.pattern, payload)))
+      if (!isInBand || signals.some(({ payload }) => matchesPattern(target.pattern, payload))) {
         continue;
+      }
       const detection = yield* this.candidateDecoder.decodeTarget(target, this.priors);
-      if (detection) this.acceptDetection(detection);
+      if (detection) {
+        this.acceptDetection(detection);
+      }
       yield;
     }
   }
@@ -160,14 +175,18 @@ export class SlotDecoder {
       const isStale = canceller
         .findNeighbors(previousCount, candidate.baseBin, 0)
         .some(signal => signal.signalPower > STRONG_SIGNAL_TO_NOISE_RATIO);
-      if ((isStale && !isLastChance) || this.hasFailedAlready(candidate, isThorough)) continue;
+      if ((isStale && !isLastChance) || this.hasFailedAlready(candidate, isThorough)) {
+        continue;
+      }
       this.failedAttempts.set(candidate.gridIndex, {
         signalCount: canceller.signals.length,
         endSample: spectrum.endSample,
         isThorough,
       });
       const detection = this.candidateDecoder.decodeCandidate(candidate, this.priors, isThorough);
-      if (detection) this.acceptDetection(detection);
+      if (detection) {
+        this.acceptDetection(detection);
+      }
       yield;
     }
   }
@@ -186,9 +205,13 @@ export class SlotDecoder {
     const { spectrum, canceller, priors } = this;
     const { payload, baseBin, isAssisted } = detection;
     const copies = canceller.signals.filter(signal => signal.payload === payload);
-    if (copies.length >= MAX_COPY_COUNT) return;
+    if (copies.length >= MAX_COPY_COUNT) {
+      return;
+    }
     const { alignment, meanPower } = canceller.subtractSignal(detection);
-    if (this.emittedPayloads.has(payload)) return;
+    if (this.emittedPayloads.has(payload)) {
+      return;
+    }
     this.emittedPayloads.add(payload);
     const { general, informed } = predictSameSlot(payload);
     priors.general.addTemplates(general);

@@ -63,7 +63,9 @@ export class GapDetector {
       .filter(signal => signal.meanPower > 0)
       .sort((a, b) => b.meanPower / b.noisePower - a.meanPower / a.noisePower)
       .slice(0, MAX_REFERENCE_COUNT);
-    if (strongest.length < MIN_AGREEING_COUNT) return undefined;
+    if (strongest.length < MIN_AGREEING_COUNT) {
+      return undefined;
+    }
     const splitsByReference: Split[][] = [];
     for (const [index, signal] of strongest.entries()) {
       this.references[index].loadSignal(signal);
@@ -75,7 +77,9 @@ export class GapDetector {
     );
     const boundary = findMaxIndex(totalGains);
     const splits = selectAgreeingSplits(splitsByReference.map(all => all[boundary]));
-    if (splits.length === 0) return undefined;
+    if (splits.length === 0) {
+      return undefined;
+    }
     const gapSample = this.locateGap(splits, boundary * WINDOW_SAMPLES);
     return {
       index: gapSample * this.audioSamplesPerSample,

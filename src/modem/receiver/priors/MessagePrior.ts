@@ -31,6 +31,13 @@ export interface CompiledTemplate {
   readonly constraints: Uint16Array;
 }
 
+export interface PriorMatch {
+  /** ln(P(payload | q) / q(payload)), which the prior adds to the acceptance score. */
+  readonly scoreGain: number;
+  /** The matching template that contributes most. A prior must hold one that matches anything. */
+  readonly template: CompiledTemplate;
+}
+
 export function compileTemplate(format: FrameFormat, source: MessageTemplate): CompiledTemplate {
   const { mode, toneCount, bitsPerSymbol } = format;
   const scrambled = applyScrambling(mode, source.pattern.replaceAll(UNKNOWN_BIT, '0'));
@@ -106,7 +113,9 @@ export class MessagePrior {
   /** Ignores a template whose pattern, weight and frequency are present already. */
   addTemplates(templates: readonly MessageTemplate[]): void {
     for (const template of templates) {
-      if (this.hasTemplate(template)) continue;
+      if (this.hasTemplate(template)) {
+        continue;
+      }
       this.templateKeys.add(getTemplateKey(template));
       this.templates.push(compileTemplate(this.format, template));
     }
@@ -156,15 +165,20 @@ export class MessagePrior {
       .map(index => templates[index]);
   }
 
-  /** Returns ln(P(payload | q) / q(payload)), which the prior adds to the acceptance score. */
-  computeScoreGain(codeword: Codeword): number {
+  matchCodeword(codeword: Codeword): PriorMatch {
+    const { templates, densities } = this;
     let density = 0;
-    this.templates.forEach((template, index) => {
-      if (this.matchesTemplate(template, codeword)) {
-        density += this.densities[index];
+    let bestIndex = -1;
+    for (let index = 0; index < templates.length; index++) {
+      if (!this.matchesTemplate(templates[index], codeword)) {
+        continue;
       }
-    });
-    return Math.log(density / this.totalEvidence);
+      density += densities[index];
+      if (bestIndex < 0 || densities[index] > densities[bestIndex]) {
+        bestIndex = index;
+      }
+    }
+    return { scoreGain: Math.log(density / this.totalEvidence), template: templates[bestIndex] };
   }
 
   private matchesTemplate({ constraints }: CompiledTemplate, codeword: Codeword): boolean {

@@ -47,7 +47,9 @@ export class SignalCanceller {
   /** Subtracts the rest of each signal that was decoded before it had ended. */
   *extendSubtractions(): Steps {
     for (const [index, { alignment, endSample }] of this.signals.entries()) {
-      if (!this.spectrum.hasFrameAudioAfter(alignment.startSample, endSample)) continue;
+      if (!this.spectrum.hasFrameAudioAfter(alignment.startSample, endSample)) {
+        continue;
+      }
       this.refitSignal(index);
       yield;
     }
@@ -56,8 +58,9 @@ export class SignalCanceller {
   /** Refits each signal whose channel was estimated before an overlapping new one was removed. */
   *refitOverlappedSignals(): Steps {
     for (const [index, { baseBin }] of this.signals.entries()) {
-      if (this.findNeighbors(Math.max(this.refittedCount, index + 1), baseBin, 1).length === 0)
+      if (this.findNeighbors(Math.max(this.refittedCount, index + 1), baseBin, 1).length === 0) {
         continue;
+      }
       this.refitSignal(index);
       yield;
     }
