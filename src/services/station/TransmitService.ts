@@ -13,7 +13,7 @@ import type { AudioRouteService, AudioRouteState } from './AudioRouteService';
 import { CLOCK_STEP_THRESHOLD_MS, type ClockService } from './ClockService';
 import type { DecoderService } from './DecoderService';
 import { SlotScheduler } from './SlotScheduler';
-import { subscribeToEvent, Timer, unsubscribeAll } from './subscriptions';
+import { subscribeToEvent, unsubscribeAll } from './subscriptions';
 import { type JobEnvironment, Transmitter } from './Transmitter';
 import type {
   Keyer,
@@ -23,6 +23,7 @@ import type {
   TransmitRequest,
   TransmitState,
 } from './transmitTypes';
+import { Watchdog } from './Watchdog';
 
 export type * from './transmitTypes';
 
@@ -34,7 +35,7 @@ export interface TransmitDependencies {
   readonly decoder: DecoderService;
 }
 
-export const TEST_TONE_DURATION_MS = 10_000;
+const TEST_TONE_DURATION_MS = 10_000;
 
 /** Decides whether the station may transmit. Nothing reaches the audio output but through it. */
 export class TransmitService implements Service {
@@ -51,8 +52,7 @@ export class TransmitService implements Service {
   private readonly subscriptions: Unsubscribe[] = [];
   private readonly transmitter: Transmitter;
   private readonly scheduler: SlotScheduler;
-  private readonly watchdogTimer: Timer;
-  private lastInteractionMs = 0;
+  private readonly watchdog: Watchdog;
   private isStarted = false;
   private isContactActive = false;
 
@@ -78,7 +78,11 @@ export class TransmitService implements Service {
       onStart: transmission => this.events.emit('started', transmission),
       onChange: () => this.update(),
     });
-    this.watchdogTimer = new Timer(platform.clock);
+    this.watchdog = new Watchdog({
+      clock: platform.clock,
+      getTimeoutMs: () => profile.getProfile().watchdogMin * 60_000,
+      onDeadline: () => this.update(),
+    });
   }
 
   start(): void {
@@ -96,6 +100,7 @@ export class TransmitService implements Service {
         if (Math.abs(deltaMs) > CLOCK_STEP_THRESHOLD_MS) {
           this.scheduler.abort();
         }
+        this.watchdog.scheduleDeadline();
         this.update();
       }),
     );
@@ -108,7 +113,7 @@ export class TransmitService implements Service {
     this.isStarted = false;
     this.halt();
     this.scheduler.stop();
-    this.watchdogTimer.cancel();
+    this.watchdog.stop();
   }
 
   setEnabled(isEnabled: boolean): void {
@@ -128,15 +133,12 @@ export class TransmitService implements Service {
 
   /** Restarts the watchdog. Only the operator's own actions may call this. */
   recordUserInteraction(): void {
-    this.lastInteractionMs = this.dependencies.platform.clock.getMonotonicTimeMs();
-    this.startWatchdogTimer();
+    this.watchdog.reset();
   }
 
   /** Returns 0 once the watchdog has expired. */
   getWatchdogRemainingMs(): number {
-    const { platform, profile } = this.dependencies;
-    const deadlineMs = this.lastInteractionMs + profile.getProfile().watchdogMin * 60_000;
-    return Math.max(deadlineMs - platform.clock.getMonotonicTimeMs(), 0);
+    return this.watchdog.getRemainingMs();
   }
 
   /** True if a message that is queued now would be sent without an action of the operator. */
@@ -260,7 +262,7 @@ export class TransmitService implements Service {
     if (profile.txLevelPercent !== previous.txLevelPercent && this.store.getState().isTestToneOn) {
       this.transmitter.updateGain();
     }
-    this.startWatchdogTimer();
+    this.watchdog.scheduleDeadline();
     this.update();
   }
 
@@ -275,16 +277,5 @@ export class TransmitService implements Service {
       this.scheduler.abort();
     }
     this.update();
-  }
-
-  private startWatchdogTimer(): void {
-    const remainingMs = this.getWatchdogRemainingMs();
-    if (remainingMs > 0) {
-      this.watchdogTimer.start(() => {
-        // A timer can fire a fraction of a millisecond early.
-        this.startWatchdogTimer();
-        this.update();
-      }, Math.ceil(remainingMs));
-    }
   }
 }

@@ -17,6 +17,16 @@ describe('automatic replies', () => {
     expect(station.listTransmissions()).toEqual(['T1 K1ABC W9XYZ -12', 'T3 K1ABC W9XYZ RR73']);
   });
 
+  test('continue with the R-report when the partner answers after Abandoned', async () => {
+    const station = await startWithAutoReply();
+    await station.answerCq();
+
+    await station.hear(14, 'W9XYZ K1ABC -08');
+    await station.advanceToSlot(16);
+
+    expect(station.listTransmissions().slice(6)).toEqual(['T15 K1ABC W9XYZ R-12']);
+  });
+
   test('never answer a CQ', async () => {
     const station = await startWithAutoReply();
 
@@ -40,6 +50,31 @@ describe('automatic replies', () => {
     await station.hear(4, 'W9XYZ K1ABC FN42');
 
     expect(station.getQso()).toBeNull();
+  });
+
+  test('do not start after the phone has slept past the watchdog', async () => {
+    const station = await startWithAutoReply({ watchdogMin: 5 });
+    const { clock, lifecycle } = station.platform;
+    lifecycle.setState('background');
+    // The monotonic clock and the timers pause during sleep.
+    clock.stepWallTime(8 * 3_600_000);
+    lifecycle.setState('foreground');
+
+    await station.receiveSlot({ parity: 'even', messages: ['W9XYZ K1ABC FN42'] });
+    await station.advance(30_000);
+
+    expect(station.getDecodes()).toHaveLength(1);
+    expect(station.listTransmissions()).toEqual([]);
+  });
+
+  test('do not interrupt a contact', async () => {
+    const station = await startWithAutoReply();
+    await station.answerCq();
+
+    await station.hear(2, 'W9XYZ G0XYZ IO91');
+    await station.advanceToSlot(4);
+
+    expect(station.listTransmissions()).toEqual(['T1 K1ABC W9XYZ EN37', 'T3 K1ABC W9XYZ EN37']);
   });
 });
 
