@@ -18,6 +18,8 @@ export class FakeTimeServer implements UdpClient {
   isReachable = true;
   /** 0 makes the reply a kiss-of-death packet. */
   stratum = 2;
+  /** Delay of the request alone, as a DNS lookup or a waking mobile radio causes it. */
+  requestDelayMs = 0;
   readonly requestedHosts: string[] = [];
 
   constructor(private readonly clock: Clock) {}
@@ -33,6 +35,6 @@ export class FakeTimeServer implements UdpClient {
     reply.set(payload.subarray(TRANSMIT_TIMESTAMP_OFFSET), ORIGINATE_TIMESTAMP_OFFSET);
     writeTimestamp(reply, RECEIVE_TIMESTAMP_OFFSET, nowMs + this.offsetMs);
     writeTimestamp(reply, TRANSMIT_TIMESTAMP_OFFSET, nowMs + this.offsetMs);
-    return { payload: reply, sentAtMs: nowMs, receivedAtMs: nowMs };
+    return { payload: reply, sentAtMs: nowMs - this.requestDelayMs, receivedAtMs: nowMs };
   }
 }

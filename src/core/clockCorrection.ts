@@ -1,4 +1,5 @@
 import { MAX_MANUAL_OFFSET_MS } from './profile';
+import type { SntpMeasurement } from './sntp';
 
 export type ClockWarning = 'deviceClock' | 'manualOffset';
 
@@ -26,6 +27,24 @@ export function getClockWarning(
     return null;
   }
   return manualOffsetMs === null ? 'deviceClock' : 'manualOffset';
+}
+
+/**
+ * The error of a measurement can reach half its round trip, which on a phone includes the DNS
+ * lookup and waking the radio. A current offset within that bound is kept.
+ */
+export function selectNetworkOffset(measurement: SntpMeasurement, currentOffsetMs: number): number {
+  const isWithinError =
+    Math.abs(measurement.offsetMs - currentOffsetMs) <= measurement.roundTripMs / 2;
+  return isWithinError ? currentOffsetMs : measurement.offsetMs;
+}
+
+/**
+ * True if the wall clock's gain of `stepMs` on the monotonic clock, in the background, is taken for
+ * sleep. A gain that matches `networkOffsetMs` is the operator correcting the system time.
+ */
+export function isSleepStep(stepMs: number, networkOffsetMs: number): boolean {
+  return stepMs > 0 && Math.abs(stepMs - networkOffsetMs) > MAX_CLOCK_ERROR_MS;
 }
 
 /** `dtValuesSec` holds one time offset per station, measured while `offsetMs` was applied. */

@@ -7,6 +7,8 @@ import {
   type ClockSuggestion,
   type ClockWarning,
   getClockWarning,
+  isSleepStep,
+  selectNetworkOffset,
   suggestClockOffset,
 } from '@core/clockCorrection';
 import { createSntpRequest, measureClockOffset, SNTP_PORT } from '@core/sntp';
@@ -80,6 +82,7 @@ export class ClockService implements Service {
   private correctedOriginMs: number;
   private lastRequestMonotonicMs = -Infinity;
   private failureCount = 0;
+  private wasInBackground = false;
   /** Incremented to discard the result of a request in flight. */
   private requestId = 0;
 
@@ -199,7 +202,10 @@ export class ClockService implements Service {
       timeoutMs: REQUEST_TIMEOUT_MS,
     });
     const measurement = measureClockOffset({ request, reply: payload, sentAtMs, receivedAtMs });
-    return measurement.roundTripMs <= MAX_ROUND_TRIP_MS ? measurement.offsetMs : null;
+    if (measurement.roundTripMs > MAX_ROUND_TRIP_MS) {
+      return null;
+    }
+    return selectNetworkOffset(measurement, this.store.getState().networkOffsetMs ?? 0);
   }
 
   private finishCheck(networkOffsetMs: number | null): void {
@@ -223,15 +229,20 @@ export class ClockService implements Service {
 
   private pollSystemTime(): void {
     this.pollTimer.start(() => this.pollSystemTime(), SYSTEM_TIME_POLL_INTERVAL_MS);
-    const deviceOriginMs = this.readDeviceOriginMs();
-    const driftMs = Math.abs(deviceOriginMs - this.deviceOriginMs);
-    if (driftMs <= MAX_DRIFT_MS) {
+    const { wasInBackground } = this;
+    this.wasInBackground = this.platform.lifecycle.getState() === 'background';
+    const stepMs = this.readDeviceOriginMs() - this.deviceOriginMs;
+    if (Math.abs(stepMs) <= MAX_DRIFT_MS) {
       return;
     }
-    this.deviceOriginMs = deviceOriginMs;
-    if (driftMs > CLOCK_STEP_THRESHOLD_MS) {
-      // The offset was measured against a system time that has been replaced.
-      this.store.setState({ networkOffsetMs: null, checkedAtMs: null });
+    this.deviceOriginMs += stepMs;
+    if (Math.abs(stepMs) > CLOCK_STEP_THRESHOLD_MS) {
+      const hasSlept =
+        wasInBackground && isSleepStep(stepMs, this.store.getState().networkOffsetMs ?? 0);
+      if (!hasSlept) {
+        // The offset was measured against a system time that has been replaced.
+        this.store.setState({ networkOffsetMs: null, checkedAtMs: null });
+      }
       void this.checkNetworkTime();
     }
     this.applyOffset();

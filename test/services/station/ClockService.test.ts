@@ -59,6 +59,51 @@ describe('with network time', () => {
 
     expect(station.clock.store.getState()).toMatchObject({ networkOffsetMs: 0, warning: null });
   });
+
+  test('a delayed request does not move a clock that is within its error bound', async () => {
+    const station = await startWithTimeServer({ offsetMs: 1200 });
+    station.platform.udpClient.requestDelayMs = 800;
+
+    await station.advance(15_000);
+    await station.clock.checkNetworkTime();
+
+    expect(station.clock.store.getState()).toMatchObject({ offsetMs: 1200, hasCheckFailed: false });
+  });
+
+  test('a delayed request corrects a clock that is outside its error bound', async () => {
+    const station = await startWithTimeServer({ offsetMs: 5000, requestDelayMs: 200 });
+
+    expect(station.clock.store.getState().offsetMs).toBe(5100);
+  });
+});
+
+describe('on return from the background without a network', () => {
+  async function stepTimeInBackground(stepMs) {
+    const station = await startWithTimeServer({ offsetMs: 3000 });
+    const { clock, lifecycle, network } = station.platform;
+    network.setOnline(false);
+    lifecycle.setState('background');
+    clock.stepWallTime(stepMs);
+    lifecycle.setState('foreground');
+    await station.advance(20_000);
+    return station;
+  }
+
+  test('the offset survives a sleep, which pauses the monotonic clock', async () => {
+    const station = await stepTimeInBackground(600_000);
+
+    expect(station.clock.getNowMs()).toBe(station.platform.clock.getWallTimeMs() + 3000);
+    expect(station.clock.store.getState().source).toBe('network');
+  });
+
+  test.each([
+    ['corrected', 3000],
+    ['set back', -600_000],
+  ])('the offset is discarded if the system time was %s', async (_, stepMs) => {
+    const station = await stepTimeInBackground(stepMs);
+
+    expect(station.clock.store.getState()).toMatchObject({ offsetMs: 0, networkOffsetMs: null });
+  });
 });
 
 describe('without network time', () => {
