@@ -6,16 +6,21 @@ import {
 } from 'react-native-audio-api';
 
 import type { AudioOutput, Playback } from '@platform/Audio';
-import type { Clock } from '@platform/Clock';
+import type { CancelTimer, Clock } from '@platform/Clock';
 
 import { SESSION_SAMPLE_RATE_HZ, type AudioSession } from './AudioSession';
 import { selectOutput } from './deviceList';
+
+const DRIVER_POLL_INTERVAL_MS = 10;
+/** A buffer that is still playing this long after its due end is silenced. */
+const MAX_OVERRUN_MS = 250;
 
 export class NativeAudioOutput implements AudioOutput {
   private opening: AbortController | null = null;
   private context: AudioContext | null = null;
   private isOpen = false;
   private nodes: { source: AudioBufferSourceNode; gain: GainNode } | null = null;
+  private cancelOverrunTimer: CancelTimer | null = null;
 
   constructor(
     private readonly session: AudioSession,
@@ -29,11 +34,11 @@ export class NativeAudioOutput implements AudioOutput {
     });
   }
 
-  open(deviceId: string | null): Promise<void> {
+  async open(deviceId: string | null): Promise<void> {
     this.close();
     this.opening = new AbortController();
     const { signal } = this.opening;
-    return this.session.enqueue(async () => {
+    await this.session.enqueue(async () => {
       try {
         await this.startContext(deviceId, signal);
       } catch (error) {
@@ -41,6 +46,11 @@ export class NativeAudioOutput implements AudioOutput {
         throw error;
       }
     });
+    // Outside the queue: Android pauses timers in the background, where it must release the input.
+    await this.waitForDriver(signal);
+    if (!signal.aborted) {
+      this.isOpen = true;
+    }
   }
 
   play({ samples, sampleRateHz, startMonotonicMs, gain: gainValue }: Playback): void {
@@ -69,9 +79,17 @@ export class NativeAudioOutput implements AudioOutput {
     gain.connect(context.destination);
     source.start(context.currentTime + Math.max(delaySec, 0), Math.max(-delaySec, 0));
     this.nodes = { source, gain };
+    // The audio clock pauses while iOS restarts its engine, which could delay the rest of the
+    // buffer into the partner's slot.
+    const remainingMs = (delaySec + buffer.duration) * 1000;
+    this.cancelOverrunTimer = this.clock.startTimer(
+      () => this.stop(),
+      remainingMs + MAX_OVERRUN_MS,
+    );
   }
 
   stop(): void {
+    this.cancelOverrunTimer?.();
     // `stop` alone would leave the nodes in the graph.
     this.nodes?.gain.disconnect();
     this.nodes?.source.stop();
@@ -98,7 +116,13 @@ export class NativeAudioOutput implements AudioOutput {
     this.context = new AudioContext({ sampleRate: SESSION_SAMPLE_RATE_HZ });
     // The context's clock starts with the driver.
     await this.context.resume();
-    this.isOpen = !signal.aborted;
+  }
+
+  /** On Android, `resume` resolves while the stream is still starting and the state is `suspended`. */
+  private async waitForDriver(signal: AbortSignal): Promise<void> {
+    while (!signal.aborted && this.context?.state !== 'running') {
+      await new Promise<void>(resolve => this.clock.startTimer(resolve, DRIVER_POLL_INTERVAL_MS));
+    }
   }
 
   private async releaseContext(): Promise<void> {

@@ -28,14 +28,15 @@ const PLAYBACK = {
   gain: 0.4,
 };
 
-const createOutput = () => new NativeAudioOutput(new AudioSession(), new FakeClock(0));
+const createOutput = (clock = new FakeClock(0)) => new NativeAudioOutput(new AudioSession(), clock);
 
 async function openOutput(deviceId: string | null = null) {
-  const output = createOutput();
+  const clock = new FakeClock(0);
+  const output = createOutput(clock);
   await output.open(deviceId);
   const [context] = audioSystem.contexts;
   context.currentTime = 20;
-  return { output, context };
+  return { output, context, clock };
 }
 
 test('schedules a buffer on the audio clock at the requested gain', async () => {
@@ -99,6 +100,44 @@ test('silences the output when iOS loses the device', async () => {
   emitSystemEvent('routeChange', { reason: 'OldDeviceUnavailable' });
 
   expect(context.getAudibleSources()).toEqual([]);
+});
+
+test('silences a buffer that a paused audio clock has delayed past its end', async () => {
+  const { output, context, clock } = await openOutput();
+  output.play(PLAYBACK);
+
+  await clock.advance(1500);
+  expect(context.getAudibleSources()).toHaveLength(1);
+  await clock.advance(500);
+
+  expect(context.getAudibleSources()).toEqual([]);
+});
+
+test('is open only once the driver has started', async () => {
+  audioSystem.isDriverStartPending = true;
+  const clock = new FakeClock(0);
+  const output = createOutput(clock);
+  const pendingPlay = output.open(null).then(() => output.play(PLAYBACK));
+  await clock.advance(100);
+  const [context] = audioSystem.contexts;
+
+  context.state = 'running';
+  await clock.advance(100);
+  await pendingPlay;
+
+  expect(context.getAudibleSources()).toHaveLength(1);
+});
+
+test('releases a starting driver without a timer, which Android pauses in the background', async () => {
+  audioSystem.isDriverStartPending = true;
+  const output = createOutput();
+  void output.open(null);
+  await waitUntilIdle();
+
+  output.close();
+  await waitUntilIdle();
+
+  expect(audioSystem).toMatchObject({ contexts: [{ state: 'closed' }], focus: false });
 });
 
 test('refuses a sample rate that would play at the wrong pitch', async () => {

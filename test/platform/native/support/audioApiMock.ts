@@ -29,6 +29,8 @@ function createState() {
     inputId: null as string | null,
     outputId: null as string | null,
     startError: null as string | null,
+    /** Android's `resume` resolves while the stream is still starting. */
+    isDriverStartPending: false,
     recorders: [] as AudioRecorder[],
     contexts: [] as AudioContext[],
   };
@@ -165,7 +167,7 @@ export class AudioContext {
     if (audioSystem.startError !== null) {
       throw new Error(audioSystem.startError);
     }
-    this.state = 'running';
+    this.state = audioSystem.isDriverStartPending ? 'suspended' : 'running';
   }
 
   async close() {
