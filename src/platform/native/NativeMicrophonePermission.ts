@@ -18,9 +18,13 @@ function getPermission(): Permission {
 }
 
 export class NativeMicrophonePermission implements MicrophonePermission {
+  private pendingRequest: Promise<unknown> = Promise.resolve();
+
   constructor(private readonly store: KeyValueStore) {}
 
   async getStatus(): Promise<PermissionStatus> {
+    // Android reports the foreground, which causes a read, before the prompt's answer is stored.
+    await this.pendingRequest;
     const result = await check(getPermission());
     if (result === 'granted') {
       return 'granted';
@@ -33,16 +37,22 @@ export class NativeMicrophonePermission implements MicrophonePermission {
     return wasRefused ? 'denied' : 'undetermined';
   }
 
-  async request(): Promise<PermissionStatus> {
+  request(): Promise<PermissionStatus> {
+    const status = this.showPrompt();
+    this.pendingRequest = status.catch(() => undefined);
+    return status;
+  }
+
+  openSystemSettings(): Promise<void> {
+    return openSettings('application');
+  }
+
+  private async showPrompt(): Promise<PermissionStatus> {
     if ((await request(getPermission())) === 'granted') {
       await this.store.removeItem(REFUSAL_KEY);
       return 'granted';
     }
     await this.store.setItem(REFUSAL_KEY, 'true');
     return 'denied';
-  }
-
-  openSystemSettings(): Promise<void> {
-    return openSettings('application');
   }
 }

@@ -46,6 +46,20 @@ test('remembers a refusal on Android across launches', async () => {
   expect(await createPermission(store).getStatus()).toBe('denied');
 });
 
+test("reports a refusal that is still being stored when Android's prompt closes", async () => {
+  setDevice('android');
+  const permission = createPermission();
+  jest.mocked(check).mockResolvedValue('denied');
+  jest
+    .mocked(request)
+    .mockReturnValue(new Promise(resolve => setImmediate(() => resolve('denied'))));
+  void permission.request();
+
+  const status = await permission.getStatus();
+
+  expect(status).toBe('denied');
+});
+
 test("opens the app's page in the system settings", async () => {
   await createPermission().openSystemSettings();
 
