@@ -1,3 +1,4 @@
+import { composeMessage, type MessageDraft } from '@core/message/composeMessage';
 import { NoiseSource } from '@dev/band/NoiseSource';
 import { SeededRandom } from '@dev/band/SeededRandom';
 import { type Mode, MODES } from '@modem/mode';
@@ -5,40 +6,37 @@ import { renderSlot, SLOT_AMPLITUDE } from '@scripts/support/renderSlot';
 import { measureMaxDifference, measurePeak } from '../modem/signalMeasurement';
 import { decodeWithJt9, generateWithFt8sim } from './wsjtx';
 
-/** In an order in which each hashed callsign has been sent in full before. */
-const STRUCTURED_MESSAGES = [
-  'CQ W9XYZ EN37',
-  'CQ POTA W9XYZ EN37',
-  'K1ABC W9XYZ EN37',
-  'K1ABC W9XYZ -24',
-  'K1ABC W9XYZ +00',
-  'K1ABC W9XYZ +50',
-  'K1ABC W9XYZ R-12',
-  'K1ABC W9XYZ RR73',
-  'K1ABC W9XYZ 73',
-  'CQ W9XYZ/P EN37',
-  'K1ABC/P W9XYZ R+05',
-  'K1ABC/R W9XYZ EN37',
-  'CQ KH6/W9XYZ',
-  '<K1ABC> KH6/W9XYZ',
-  'K1ABC <KH6/W9XYZ> -12',
-  'K1ABC <KH6/W9XYZ> R-12',
-  '<K1ABC> KH6/W9XYZ RR73',
-  '<K1ABC> KH6/W9XYZ 73',
-  'CQ PJ4/K1ABC',
-  '<PJ4/K1ABC> W9XYZ EN37',
-  '<PJ4/K1ABC> W9XYZ R-12',
-  '<PJ4/K1ABC> W9XYZ/P R-10',
-  'PJ4/K1ABC <W9XYZ> 73',
-  '<PJ4/K1ABC> <KH6/W9XYZ> -03',
-  '<PJ4/K1ABC> KH6/W9XYZ RR73',
-];
+const DIRECTED_STEPS = ['reply', 'report', 'rReport', 'rr73', '73'] as const;
 const FREE_TEXTS = ['TNX 73 GL', '73', '0123', '5W +-./? 09AZ'];
 
+function composeCase(draft: MessageDraft, callsign: string, cqModifier = '') {
+  const { text, refusal } = composeMessage(draft, { callsign, grid: 'EN37ab', cqModifier });
+  if (refusal) {
+    throw new Error(`composeMessage refused "${text}": ${refusal.reason}`);
+  }
+  return { text, isFreeText: draft.step === 'freeText' };
+}
+
+function composeContact(myCall: string, partnerCall: string, reportDb: number) {
+  return DIRECTED_STEPS.map(step => composeCase({ step, partnerCall, reportDb }, myCall));
+}
+
+/** The CQs come first, so that each hashed callsign has been sent in full before. */
 const CASES = [
-  ...STRUCTURED_MESSAGES.map(text => ({ text, isFreeText: false })),
-  ...FREE_TEXTS.map(text => ({ text, isFreeText: true })),
-].map((message, index) => ({ ...message, index, freqHz: 300 + 90 * index }));
+  ...['W9XYZ', 'W9XYZ/P', 'KH6/W9XYZ', 'K1ABC', 'K1ABC/R', 'PJ4/K1ABC'].map(callsign =>
+    composeCase({ step: 'cq' }, callsign),
+  ),
+  composeCase({ step: 'cq' }, 'W9XYZ', 'POTA'),
+  ...composeContact('W9XYZ', 'K1ABC', -24),
+  ...composeContact('W9XYZ', 'K1ABC/R', 0),
+  ...composeContact('W9XYZ/P', 'K1ABC', 50),
+  ...composeContact('W9XYZ/P', 'K1ABC/R', 5),
+  ...composeContact('KH6/W9XYZ', 'K1ABC', -12),
+  ...composeContact('W9XYZ', 'PJ4/K1ABC', -12),
+  ...composeContact('W9XYZ/P', 'PJ4/K1ABC', -10),
+  ...composeContact('KH6/W9XYZ', 'PJ4/K1ABC', -3),
+  ...FREE_TEXTS.map(text => composeCase({ step: 'freeText', text }, 'W9XYZ')),
+].map((message, index) => ({ ...message, index, freqHz: 300 + 50 * index }));
 
 function renderNoisySlot(mode: Mode, { text, isFreeText, freqHz, index }: (typeof CASES)[number]) {
   const noise = new NoiseSource(new SeededRandom(index), 0.03);
