@@ -31,7 +31,7 @@ const LOCATIONS = [
   ['VK6', 'OF78'], ['ZL1', 'RF73'],
 ] as const;
 
-export const MAX_STATION_COUNT = LOCATIONS.length;
+const MAX_STATION_COUNT = LOCATIONS.length;
 const MIN_STATION_COUNT = 2;
 const MIN_SNR_DB = -24;
 const MAX_SNR_DB = 10;

@@ -61,7 +61,3 @@ export const MODE_PARAMETERS: Readonly<Record<Mode, ModeParameters>> = {
     paddingSymbolCount: 1,
   },
 };
-
-export function isMode(value: unknown): value is Mode {
-  return MODES.some(mode => mode === value);
-}

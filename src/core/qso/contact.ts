@@ -1,4 +1,4 @@
-/** The transitions of one contact. `sequencer.ts` decides which contact is current. */
+/** The transitions of one contact. `sequencerState.ts` decides which contact is current. */
 import type { Decode } from '@appTypes/Decode';
 import type { Qso, QsoState } from '@appTypes/Qso';
 

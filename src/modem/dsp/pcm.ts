@@ -1,4 +1,4 @@
-export const INT16_FULL_SCALE = 32768;
+const INT16_FULL_SCALE = 32768;
 
 /** Rounds samples in -1..1 to 16 bits, clipping those outside the range. */
 export function convertToInt16(samples: Float32Array): Int16Array {

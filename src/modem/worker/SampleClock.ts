@@ -1,5 +1,5 @@
 /** A larger timestamp error is a gap or a clock step; a smaller one is jitter or clock drift. */
-export const DISCONTINUITY_THRESHOLD_MS = 50;
+const DISCONTINUITY_THRESHOLD_MS = 50;
 /** 0.5% follows any sound card's rate error, and moves a 100 ms chunk by 0.5 ms at most. */
 const MAX_SLEW_RATIO = 0.005;
 

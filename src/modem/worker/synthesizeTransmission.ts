@@ -3,7 +3,7 @@ import { TRANSMIT_START_MS } from '../mode';
 import { synthesizeTone, synthesizeWaveform } from '../transmitter';
 import type { SynthesisRequest } from './protocol';
 
-export const MAX_TONE_DURATION_MS = 10_000;
+const MAX_TONE_DURATION_MS = 10_000;
 
 export interface Transmission {
   readonly samples: Float32Array;

@@ -3,7 +3,6 @@ import { v4 as createUuid } from 'uuid';
 import { createStore } from 'zustand/vanilla';
 
 import type { Decode } from '@appTypes/Decode';
-import type { LogEntryFields } from '@appTypes/LogEntry';
 import type { Unsubscribe } from '@appTypes/Unsubscribe';
 import { composeMessage } from '@core/message/composeMessage';
 import { MAX_RX_FREQ_HZ } from '@core/profile';
@@ -22,13 +21,17 @@ import * as transmission from '@core/qso/transmission';
 import { getOppositeParity } from '@core/slot';
 import { hasStationChanged } from '@core/transmitRules';
 import type { MessageRefusal } from '@modem/message';
-import type { Platform } from '@platform/Platform';
 
-import type { ProfileService } from '../ProfileService';
 import type { Service } from '../Service';
-import type { ClockService } from './ClockService';
-import type { AutomaticText, LoggedContact, QsoNotice, QsoServiceState } from './qsoTypes';
-import type { ReceiveService, SlotProgress } from './ReceiveService';
+import { findExpiryNotice, findNotLoggedNotice, findRefusalNotice } from './qsoNotices';
+import type {
+  AutomaticText,
+  LoggedContact,
+  QsoDependencies,
+  QsoNotice,
+  QsoServiceState,
+} from './qsoTypes';
+import type { SlotProgress } from './ReceiveService';
 import { subscribeToSlotDeadlines } from './slotDeadlines';
 import { subscribeToEvent, unsubscribeAll } from './subscriptions';
 import {
@@ -36,18 +39,8 @@ import {
   createMessageRequest,
   type KeyedRequest,
 } from './transmitRequests';
-import type { TransmitService } from './TransmitService';
 
 export type * from './qsoTypes';
-
-export interface QsoDependencies {
-  readonly platform: Pick<Platform, 'getRandom' | 'lifecycle'>;
-  readonly profile: ProfileService;
-  readonly clock: ClockService;
-  readonly receive: ReceiveService;
-  readonly transmit: TransmitService;
-  readonly logbook: { addContact(id: string, fields: LogEntryFields): Promise<void> };
-}
 
 /** Runs the sequencer on decodes and commands, queues its messages and logs its contacts. */
 export class QsoService implements Service {
@@ -184,7 +177,7 @@ export class QsoService implements Service {
 
   /** Applies the result of a command. If its message cannot be sent, nothing changes. */
   private runCommand(state: SequencerState): boolean {
-    const notice = this.findRefusal(state);
+    const notice = findRefusalNotice(state, this.getContext());
     this.dependencies.transmit.recordUserInteraction();
     this.store.setState({ notice });
     if (!notice) {
@@ -217,22 +210,14 @@ export class QsoService implements Service {
     if (stage === 'onTime') {
       return;
     }
-    const { qso } = this.state;
     const state = expireSlot(this.state, slotStartMs, context);
-    if (qso && state.qso !== qso) {
-      const { partnerCall } = qso;
-      const notice: QsoNotice = partnerCall
-        ? { kind: 'noAnswer', partnerCall }
-        : { kind: 'cqUnanswered' };
-      this.store.setState({ notice });
-    }
-    this.setState(state);
+    this.setState(state, findExpiryNotice(state, this.state));
   }
 
-  private setState(nextState: SequencerState): void {
+  private setState(nextState: SequencerState, notice: QsoNotice | null = null): void {
     const previous = this.state;
-    const notice = this.findRefusal(nextState);
-    const state = notice ? commands.cancelAll(nextState) : nextState;
+    const refusalNotice = findRefusalNotice(nextState, this.getContext());
+    const state = refusalNotice ? commands.cancelAll(nextState) : nextState;
     this.state = state;
     if (state !== previous) {
       this.store.setState(current => ({
@@ -240,22 +225,13 @@ export class QsoService implements Service {
         isCqRun: state.isCqRun,
         freeText: state.freeText?.text ?? null,
         isResumePending: current.isResumePending && isActive(state),
-        notice: notice ?? current.notice,
+        notice: refusalNotice ?? notice ?? current.notice,
       }));
       this.dependencies.transmit.setContactActive(isActive(state));
       this.logContacts(state, previous);
       this.followPartner(state, previous);
     }
     this.updateRequest();
-  }
-
-  private findRefusal(state: SequencerState): QsoNotice | null {
-    const context = this.getContext();
-    const message = transmission.getNextMessage(state, context);
-    const composed = message && composeMessage(message.draft, context.profile);
-    return composed?.refusal
-      ? { kind: 'messageRefused', text: composed.text, refusal: composed.refusal }
-      : null;
   }
 
   private logContacts(state: SequencerState, previous: SequencerState): void {
@@ -311,13 +287,9 @@ export class QsoService implements Service {
     slotStartMs: number,
     isComplete: boolean,
   ): void {
-    const { qso } = this.state;
     const state = isComplete
       ? transmission.completeTransmission(this.state, message, slotStartMs)
       : transmission.dropSentText(this.state, message);
-    if (qso?.partnerCall && state.qso !== qso && state.qso?.state === 'Abandoned') {
-      this.store.setState({ notice: { kind: 'notLogged', partnerCall: qso.partnerCall } });
-    }
-    this.setState(state);
+    this.setState(state, findNotLoggedNotice(state, this.state));
   }
 }

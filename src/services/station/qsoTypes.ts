@@ -1,6 +1,21 @@
 import type { LogEntryFields } from '@appTypes/LogEntry';
 import type { Qso } from '@appTypes/Qso';
 import type { MessageRefusal } from '@modem/message';
+import type { Platform } from '@platform/Platform';
+
+import type { ProfileService } from '../ProfileService';
+import type { ClockService } from './ClockService';
+import type { ReceiveService } from './ReceiveService';
+import type { TransmitService } from './TransmitService';
+
+export interface QsoDependencies {
+  readonly platform: Pick<Platform, 'getRandom' | 'lifecycle'>;
+  readonly profile: ProfileService;
+  readonly clock: ClockService;
+  readonly receive: ReceiveService;
+  readonly transmit: TransmitService;
+  readonly logbook: { addContact(id: string, fields: LogEntryFields): Promise<void> };
+}
 
 export type QsoNotice =
   | { readonly kind: 'cqUnanswered' }
