@@ -23,7 +23,7 @@ function parseServerUrl(text: string = ''): string | null {
 }
 
 function writeManifest(): void {
-  const { name, version, description, license, devDependencies } = manifest;
+  const { name, version, description, license, dependencies } = manifest;
   const appManifest = {
     name,
     // Names the user data directory: changing it loses every user's log.
@@ -34,7 +34,7 @@ function writeManifest(): void {
     license,
     main: 'main.js',
     // It has a native binding, so it cannot be bundled.
-    dependencies: { serialport: devDependencies.serialport },
+    dependencies: { serialport: dependencies.serialport },
   };
   writeFileSync(path.join(OUTPUT_DIRECTORY, 'package.json'), JSON.stringify(appManifest, null, 2));
 }
