@@ -18,7 +18,7 @@ import { AUDIO_SAMPLES_PER_MS, SlotAssembler, type SlotAudio } from './streaming
 /** The final stage may run for this fraction of a slot; the next slot's first stage is due later. */
 const FINAL_STAGE_SLOT_FRACTION = 0.5;
 /** If the `onTime` stage could not finish, its end is reported this long before the slot's. */
-const ON_TIME_MARGIN_MS = 100;
+const ON_TIME_MARGIN_MS = 250;
 /** Slots kept when audio arrives in a burst, the open one included. Older ones are dropped. */
 const MAX_PENDING_SLOT_COUNT = 3;
 

@@ -18,7 +18,7 @@ function createContactReceiver(mode: Mode, call = 'K1ABC') {
 
 describe.each(MODES)('%s', mode => {
   const { slotMs } = MODE_PARAMETERS[mode];
-  const strongCq = { text: 'CQ K1ABC FN42', freqHz: FREQ_HZ, dtSec: 0.1, snrDb: -10 };
+  const strongCall = { text: 'G4ABC K1ABC FN42', freqHz: FREQ_HZ, dtSec: 0.1, snrDb: -10 };
 
   test('a weak report is not decoded without prior knowledge', () => {
     expect(createReceiver(mode).receiveSlot(createWeakSlot(mode, 'W9XYZ K1ABC -15'))).toEqual([]);
@@ -34,16 +34,19 @@ describe.each(MODES)('%s', mode => {
 
   test('a weak repeat of the previous same-parity slot is decoded and marked', () => {
     const { receiveSlot } = createReceiver(mode);
-    receiveSlot(createSlot(mode, [strongCq]));
+    receiveSlot(createSlot(mode, [strongCall]));
 
-    const decodes = receiveSlot(createWeakSlot(mode, strongCq.text, 2), SLOT_START_MS + 2 * slotMs);
+    const decodes = receiveSlot(
+      createWeakSlot(mode, strongCall.text, 2),
+      SLOT_START_MS + 2 * slotMs,
+    );
 
-    expect(decodes).toMatchObject([{ message: strongCq.text, isAssisted: true }]);
+    expect(decodes).toMatchObject([{ message: strongCall.text, isAssisted: true }]);
   });
 
   test('a predicted station that has gone silent is not decoded', () => {
     const { receiveSlot } = createReceiver(mode);
-    receiveSlot(createSlot(mode, [strongCq]));
+    receiveSlot(createSlot(mode, [strongCall]));
 
     expect(receiveSlot(createSlot(mode, [], 2), SLOT_START_MS + 2 * slotMs)).toEqual([]);
   });

@@ -21,7 +21,7 @@ const MIN_INFORMED_SCORE_NATS = 9;
 const MIN_SCREENING_MARGIN_NATS = -6;
 const CERTAIN_MARGIN_NATS = 15;
 /** A codeword found with knowledge of a station stands on its own above this general margin. */
-const UNASSISTED_MARGIN_NATS = 8;
+const UNASSISTED_MARGIN_NATS = 15;
 const MAX_TEMPLATE_COUNT = 2;
 /** Quality that each nat of template evidence is worth. */
 const TEMPLATE_QUALITY_WEIGHT = 1.5;
