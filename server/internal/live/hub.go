@@ -102,7 +102,8 @@ func (h *Hub) Update(ctx context.Context) error {
 	if !h.closeExpired() {
 		return nil
 	}
-	if !h.isPresenceChanged.Swap(false) && !h.isKeepaliveDue() {
+	isKeepaliveDue := h.isKeepaliveDue()
+	if !h.isPresenceChanged.Swap(false) && !isKeepaliveDue {
 		return nil
 	}
 	online, err := h.presence.ListOnline(ctx)
@@ -110,7 +111,7 @@ func (h *Hub) Update(ctx context.Context) error {
 		h.DisconnectAll()
 		return err
 	}
-	h.broadcastOnline(online)
+	h.broadcastOnline(online, isKeepaliveDue)
 	return nil
 }
 
@@ -153,8 +154,7 @@ func (h *Hub) isKeepaliveDue() bool {
 	return h.now().Sub(h.lastBroadcastAt) >= keepaliveInterval
 }
 
-func (h *Hub) broadcastOnline(online api.OnlinePeers) {
-	isKeepaliveDue := h.isKeepaliveDue()
+func (h *Hub) broadcastOnline(online api.OnlinePeers, isKeepaliveDue bool) {
 	h.mu.Lock()
 	defer h.mu.Unlock()
 
