@@ -10,12 +10,14 @@ const MAX_CACHED_TAG_COUNT = 10_000;
 const DIGITS = /^\d+$/;
 /** A value without these has the same length in every convention, and holds no part of a tag. */
 const SPECIAL_CHARACTER = /[^ -;=-~]/;
+/** A second value for one of these means that the <EOR> between two records is missing. */
+const IDENTITY_FIELDS = new Set(['CALL', 'QSO_DATE', 'TIME_ON']);
 const LINE_BREAKS = /\r\n|\r|\n/g;
 
 export interface AdifRecord {
   /** Trimmed, non-empty values by upper-case field name. */
   readonly fields: Record<string, string>;
-  /** True if the record has no `<EOR>`, two callsigns, or a value that runs past the file's end. */
+  /** True if the record has no `<EOR>`, two identities, or a value that runs past the file's end. */
   readonly isDamaged: boolean;
 }
 
@@ -63,7 +65,7 @@ export class AdifParser {
       if (name === 'EOR') {
         this.endRecord(records);
       } else if (name === 'EOH') {
-        this.endHeader();
+        this.endHeader(records);
       } else if (length !== null) {
         const isWaiting = !isFinal && cursor + getLookaheadLength(length) > text.length;
         if (isWaiting && length <= MAX_VALUE_LENGTH) {
@@ -113,7 +115,7 @@ export class AdifParser {
     }
     value = value.trim();
     if (value !== '') {
-      if (name === 'CALL' && (this.fields.CALL ?? value) !== value) {
+      if ((this.fields[name] ?? value) !== value && IDENTITY_FIELDS.has(name)) {
         this.isDamaged = true;
       }
       this.fields[name] = value;
@@ -121,9 +123,13 @@ export class AdifParser {
     return end;
   }
 
-  private endHeader(): void {
+  private endHeader(records: AdifRecord[]): void {
     this.hasHeader = true;
     this.locateValueEnd = this.fields.PROGRAMID === PROGRAM_ID ? findCharacterEnd : findValueEnd;
+    // In concatenated files, the previous file may end inside a record.
+    if (this.fields.CALL && this.fields.QSO_DATE) {
+      records.push({ fields: this.fields, isDamaged: true });
+    }
     this.fields = {};
     this.isDamaged = false;
   }

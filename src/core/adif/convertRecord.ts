@@ -1,6 +1,6 @@
 import type { LogEntry } from '@appTypes/LogEntry';
 
-import { findBandByMHz } from '../band';
+import { BANDS, findBandByMHz } from '../band';
 import { normalizeGrid } from '../grid';
 import { normalizeBandName, parseFreqMHz, parseTimeOfDay, parseUtcDate } from '../log/fieldValues';
 import type { AdifRecord } from './AdifParser';
@@ -34,6 +34,13 @@ function collectExtraFields(fields: Record<string, string>): Record<string, stri
   return extraFields;
 }
 
+/** Spreadsheet converters write `20` for 20m. */
+function readBand(text: string): string {
+  const band = normalizeBandName(text);
+  const hasNoUnit = !band.endsWith('m') && BANDS.some(({ name }) => name === `${band}m`);
+  return hasNoUnit ? `${band}m` : band;
+}
+
 /** Some programs write kHz, which is unambiguous only where the record's band confirms it. */
 function readFreqMHz(text: string, band: string): number | null {
   const value = parseFreqMHz(text);
@@ -61,7 +68,7 @@ export function convertRecord(record: AdifRecord): ImportedContact | InvalidReco
     return 'invalidTime';
   }
 
-  const declaredBand = normalizeBandName(fields.BAND ?? '');
+  const declaredBand = readBand(fields.BAND ?? '');
   const freqMHz = readFreqMHz(fields.FREQ ?? '', declaredBand);
   const { mode, submode } = convertFromAdifMode(
     fields.MODE?.toUpperCase() ?? '',
