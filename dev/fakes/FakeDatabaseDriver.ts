@@ -13,12 +13,14 @@ const WRITE_METHODS: readonly WriteMethod[] = ['batch', 'setLocal', 'unsafeExecu
 export class FakeDatabaseDriver implements DatabaseDriver {
   /** While set, opening the database fails with it. */
   openError: Error | null = null;
+  /** While set, opening the first database fails, and a replacement can be opened. */
+  isCorrupt = false;
   /** While set, writes fail with it, once `allowedWriteCount` more have succeeded. */
   writeError: Error | null = null;
   allowedWriteCount = 0;
   /** While set, writes reach memory and `flush` rejects with it. */
   flushError: Error | null = null;
-  private adapter: DatabaseAdapter | null = null;
+  private readonly adapters = new Map<string, DatabaseAdapter>();
   /** Opening reads through `unsafeExecute`, which `writeError` must not fail. */
   private isOpening = false;
 
@@ -26,10 +28,14 @@ export class FakeDatabaseDriver implements DatabaseDriver {
     if (this.openError) {
       options.onSetUpError(this.openError);
     }
+    if (this.isCorrupt && options.nameSuffix === '') {
+      options.onSetUpError(new Error('database disk image is malformed'));
+    }
     this.isOpening = true;
     void Promise.resolve().then(() => (this.isOpening = false));
-    this.adapter ??= this.createMemoryAdapter(options);
-    return this.adapter;
+    const adapter = this.adapters.get(options.nameSuffix) ?? this.createMemoryAdapter(options);
+    this.adapters.set(options.nameSuffix, adapter);
+    return adapter;
   }
 
   async flush(): Promise<void> {

@@ -31,6 +31,9 @@ import { SqliteQueryEngine } from './SqliteQueryEngine';
  */
 export const BATCH_SIZE = 100;
 
+/** A flush to IndexedDB serializes every row since the last one without yielding. */
+const MAX_UNFLUSHED_ROW_COUNT = 2000;
+
 const MANIFEST_KEY = 'manifest';
 
 /** One stored value, so that changing it is atomic. */
@@ -88,6 +91,8 @@ async function readManifest(database: Database): Promise<LogManifest> {
 
 /** Reads and writes log entries. Callers serialize their writes and call `flush` after them. */
 export class LogRepository {
+  private unflushedRowCount = 0;
+
   private constructor(
     private readonly driver: DatabaseDriver,
     private readonly database: Database,
@@ -96,10 +101,15 @@ export class LogRepository {
   ) {}
 
   /** Opens the database and applies its migrations. */
-  static open(driver: DatabaseDriver): Promise<LogRepository> {
+  static open(driver: DatabaseDriver, nameSuffix: string): Promise<LogRepository> {
     // After a set-up error an adapter may never answer, so that error rejects directly.
     return new Promise((resolve, reject) => {
-      const adapter = driver.createAdapter({ schema, migrations, onSetUpError: reject });
+      const adapter = driver.createAdapter({
+        nameSuffix,
+        schema,
+        migrations,
+        onSetUpError: reject,
+      });
       const database = new Database({ adapter, modelClasses: [LogEntryModel] });
       Promise.all([createQueryEngine(database), readManifest(database)]).then(
         ([engine, manifest]) => resolve(new LogRepository(driver, database, engine, manifest)),
@@ -149,8 +159,12 @@ export class LogRepository {
     entries: readonly LogEntry[],
     generation = this.manifest.generation,
   ): Promise<LogChange> {
+    if (this.unflushedRowCount >= MAX_UNFLUSHED_ROW_COUNT) {
+      await this.flush();
+    }
     const rows = entries.map(entry => convertEntryToRow(entry, generation));
     await this.engine.insertRows(rows);
+    this.unflushedRowCount += rows.length;
     return { ids: entries.map(entry => entry.id), added: summarizeLiveRows(rows), removed: [] };
   }
 
@@ -169,6 +183,7 @@ export class LogRepository {
   }
 
   flush(): Promise<void> {
+    this.unflushedRowCount = 0;
     return this.driver.flush();
   }
 
@@ -190,8 +205,10 @@ export class LogRepository {
   }
 
   /** Removes the rows that a restore replaced, or wrote without committing. */
-  deleteInactiveGenerations(): Promise<void> {
-    return this.engine.deleteOtherGenerations(this.manifest.generation);
+  async deleteInactiveGenerations(onBatchDeleted: () => Promise<void>): Promise<void> {
+    while ((await this.engine.deleteInactiveBatch(this.manifest.generation)) > 0) {
+      await onBatchDeleted();
+    }
   }
 
   private findRows(ids: readonly string[]): Promise<LogRow[]> {

@@ -1,20 +1,16 @@
 import type { Database } from '@nozbe/watermelondb';
 
-import { ALL_TIME, intersectRanges, type TimeRange } from '@core/log/filter';
+import { ALL_TIME, type TimeRange } from '@core/log/filter';
 
 import type { LogRow, SummaryRow } from './logRow';
-import {
-  findCursorMs,
-  type QueryEngine,
-  type RowHandler,
-  type RowSelection,
-  type SortOrder,
-} from './QueryEngine';
+import type { QueryEngine, RowHandler, RowSelection, SortOrder } from './QueryEngine';
 import { LOG_TABLE } from './schema';
 
-/** About a year. */
-const RANGE_BUCKET_MS = 2 ** 35;
-const SAMPLE_ROW_COUNT = 4000;
+const RANGE_BUCKET_COUNT = 65_536;
+/** A fetch narrows its time bounds after each block of this many rows. */
+const FETCH_BLOCK_ROW_COUNT = 4000;
+/** Each removal also makes LokiJS pass over every row. */
+const DELETE_ROW_COUNT = 10_000;
 
 /** The part of LokiJS's Collection that is used here; WatermelonDB ships no types for it. */
 interface LokiCollection {
@@ -22,25 +18,35 @@ interface LokiCollection {
   by(uniqueField: 'id', value: string): LogRow | undefined;
   configureOptions(options: { adaptiveBinaryIndices: boolean }): void;
   insert(rows: LogRow[]): void;
-  removeWhere(isRemoved: (row: LogRow) => boolean): void;
+  removeBatchByPositions(positions: number[]): null | undefined;
 }
 
-/** A day of every year is about 100 ranges, so each time is compared only with nearby ones. */
-function createRangeTest(ranges: readonly TimeRange[]): (timeMs: number) => boolean {
-  const rangesByBucket: Record<number, TimeRange[]> = {};
-  return timeMs => {
-    const bucket = Math.floor(timeMs / RANGE_BUCKET_MS);
-    const nearby = (rangesByBucket[bucket] ??= ranges.filter(
-      ({ fromMs, toMs }) =>
-        toMs >= bucket * RANGE_BUCKET_MS && fromMs < (bucket + 1) * RANGE_BUCKET_MS,
-    ));
-    for (let index = 0; index < nearby.length; index++) {
-      if (timeMs >= nearby[index].fromMs && timeMs <= nearby[index].toMs) {
-        return true;
-      }
-    }
-    return false;
-  };
+/** Rejects most times without a search: a day of every year is about 100 ranges. */
+interface RangeMask {
+  readonly fromMs: number;
+  readonly toMs: number;
+  readonly bucketsPerMs: number;
+  /** 1 for each equal part of `fromMs..toMs` that a range overlaps. */
+  readonly buckets: Uint8Array;
+}
+
+function createRangeMask(ranges: readonly TimeRange[]): RangeMask {
+  const fromMs = ranges[0]?.fromMs ?? Infinity;
+  const toMs = ranges[ranges.length - 1]?.toMs ?? -Infinity;
+  const bucketsPerMs = RANGE_BUCKET_COUNT / (toMs - fromMs + 1);
+  const buckets = new Uint8Array(RANGE_BUCKET_COUNT + 1);
+  for (const range of ranges) {
+    buckets.fill(
+      1,
+      (range.fromMs - fromMs) * bucketsPerMs,
+      (range.toMs - fromMs) * bucketsPerMs + 1,
+    );
+  }
+  return { fromMs, toMs, bucketsPerMs, buckets };
+}
+
+function isInRanges(timeMs: number, ranges: readonly TimeRange[]): boolean {
+  return ranges.some(range => timeMs >= range.fromMs && timeMs <= range.toMs);
 }
 
 /** Matching rows and their times. Reading a row misses the CPU cache, so each is read once. */
@@ -49,57 +55,71 @@ interface Matches {
   readonly timesMs: number[];
 }
 
-function selectRows(rows: readonly LogRow[], selection: RowSelection): Matches {
-  const { generation, timeRanges, terms = [], band, qrzUploaded, includeDeleted } = selection;
-  const matches: Matches = { rows: [], timesMs: [] };
-  if (timeRanges.length === 0) {
-    return matches;
-  }
-  const [{ fromMs }] = timeRanges;
-  const { toMs } = timeRanges[timeRanges.length - 1];
-  const isInRanges = timeRanges.length > 1 ? createRangeTest(timeRanges) : null;
-  const [firstTerm, ...otherTerms] = terms;
+/** Appends to `matches` those of `rows` that are in the selection and inside `bounds`. */
+type RowSelector = (rows: readonly LogRow[], bounds: TimeRange, matches: Matches) => void;
 
-  for (let index = 0; index < rows.length; index++) {
-    const row = rows[index];
-    if (firstTerm !== undefined && !row.search_text.includes(firstTerm)) {
-      continue;
+function createRowSelector(selection: RowSelection): RowSelector {
+  const mask = createRangeMask(selection.timeRanges);
+  return (rows, bounds, matches) => {
+    const { generation, timeRanges, terms = [], band, qrzUploaded, includeDeleted } = selection;
+    const { buckets, bucketsPerMs, fromMs: originMs } = mask;
+    const fromMs = Math.max(bounds.fromMs, mask.fromMs);
+    const toMs = Math.min(bounds.toMs, mask.toMs);
+    const isSingleRange = timeRanges.length === 1;
+    const [firstTerm, ...otherTerms] = terms;
+
+    for (let index = 0; index < rows.length; index++) {
+      const row = rows[index];
+      const timeMs = row.qso_date_ms;
+      const isMatch =
+        timeMs >= fromMs &&
+        timeMs <= toMs &&
+        (firstTerm === undefined || row.search_text.includes(firstTerm)) &&
+        (isSingleRange ||
+          (buckets[Math.trunc((timeMs - originMs) * bucketsPerMs)] === 1 &&
+            isInRanges(timeMs, timeRanges))) &&
+        row.generation === generation &&
+        (includeDeleted || !row.deleted) &&
+        (band === undefined || row.band === band) &&
+        (qrzUploaded === undefined || row.qrz_uploaded === qrzUploaded) &&
+        (otherTerms.length === 0 || hasTerms(row, otherTerms));
+      if (isMatch) {
+        matches.rows.push(row);
+        matches.timesMs.push(timeMs);
+      }
     }
-    const timeMs = row.qso_date_ms;
-    const isMatch =
-      timeMs >= fromMs &&
-      timeMs <= toMs &&
-      (isInRanges === null || isInRanges(timeMs)) &&
-      row.generation === generation &&
-      (includeDeleted || !row.deleted) &&
-      (band === undefined || row.band === band) &&
-      (qrzUploaded === undefined || row.qrz_uploaded === qrzUploaded) &&
-      (otherTerms.length === 0 || hasTerms(row, otherTerms));
-    if (isMatch) {
-      matches.rows.push(row);
-      matches.timesMs.push(timeMs);
-    }
-  }
-  return matches;
+  };
 }
 
 function hasTerms(row: LogRow, terms: readonly string[]): boolean {
   return terms.every(term => row.search_text.includes(term));
 }
 
-/** Finds the last time to keep with a native numeric sort, so that only kept rows are compared. */
-function takeFirstRows({ rows, timesMs }: Matches, order: SortOrder, limit: number): LogRow[] {
+/** Returns the times of the first `limit` matches. A native numeric sort needs no comparator. */
+function findFirstRange({ timesMs }: Matches, order: SortOrder, limit: number): TimeRange {
+  if (timesMs.length < limit) {
+    return ALL_TIME;
+  }
   const sortedMs = new Float64Array(timesMs).sort();
-  const keptMs = order === 'asc' ? sortedMs.subarray(0, limit) : sortedMs.subarray(-limit);
-  const [fromMs, toMs] = [keptMs[0], keptMs[keptMs.length - 1]];
-  const indexes: number[] = [];
+  return order === 'asc'
+    ? { ...ALL_TIME, toMs: sortedMs[limit - 1] }
+    : { ...ALL_TIME, fromMs: sortedMs[sortedMs.length - limit] };
+}
+
+function filterMatches({ rows, timesMs }: Matches, { fromMs, toMs }: TimeRange): Matches {
+  const kept: Matches = { rows: [], timesMs: [] };
   for (let index = 0; index < timesMs.length; index++) {
     if (timesMs[index] >= fromMs && timesMs[index] <= toMs) {
-      indexes.push(index);
+      kept.rows.push(rows[index]);
+      kept.timesMs.push(timesMs[index]);
     }
   }
+  return kept;
+}
+
+function sortMatches({ rows, timesMs }: Matches, order: SortOrder): LogRow[] {
   const sign = order === 'asc' ? 1 : -1;
-  return indexes
+  return Array.from(timesMs.keys())
     .sort((left, right) => sign * (timesMs[left] - timesMs[right]))
     .map(index => rows[index]);
 }
@@ -109,7 +129,7 @@ function takeFirstRows({ rows, timesMs }: Matches, order: SortOrder, limit: numb
  * queries. Its indexes are therefore unused, and left stale: updating them costs O(n) per write.
  */
 export class LokiQueryEngine implements QueryEngine {
-  readonly scanRowCount = 5000;
+  readonly scanRowCount = 2500;
 
   private constructor(
     private readonly database: Database,
@@ -131,21 +151,29 @@ export class LokiQueryEngine implements QueryEngine {
   }
 
   async countRows(selection: RowSelection): Promise<number> {
-    return selectRows(this.collection.data, selection).rows.length;
+    const matches: Matches = { rows: [], timesMs: [] };
+    createRowSelector(selection)(this.collection.data, ALL_TIME, matches);
+    return matches.rows.length;
   }
 
   async fetchRows(selection: RowSelection, order: SortOrder, limit: number): Promise<LogRow[]> {
     const { data } = this.collection;
-    // The result can end no later than a sample's does, which leaves far fewer matches to sort.
-    const sample =
-      order === 'asc' ? data.slice(0, SAMPLE_ROW_COUNT) : data.slice(-SAMPLE_ROW_COUNT);
-    const endMs = findCursorMs(takeFirstRows(selectRows(sample, selection), order, limit), limit);
-    const bounds =
-      order === 'asc'
-        ? { ...ALL_TIME, toMs: endMs ?? ALL_TIME.toMs }
-        : { ...ALL_TIME, fromMs: endMs ?? ALL_TIME.fromMs };
-    const timeRanges = intersectRanges(selection.timeRanges, bounds);
-    return takeFirstRows(selectRows(data, { ...selection, timeRanges }), order, limit);
+    const selectRows = createRowSelector(selection);
+    let matches: Matches = { rows: [], timesMs: [] };
+    let bounds = ALL_TIME;
+    for (let offset = 0; offset < data.length; offset += FETCH_BLOCK_ROW_COUNT) {
+      // Rows are mostly stored oldest first, so this order narrows the bounds soonest.
+      const block =
+        order === 'asc'
+          ? data.slice(offset, offset + FETCH_BLOCK_ROW_COUNT)
+          : data.slice(-offset - FETCH_BLOCK_ROW_COUNT, data.length - offset);
+      selectRows(block, bounds, matches);
+      if (matches.rows.length >= 2 * limit) {
+        bounds = findFirstRange(matches, order, limit);
+        matches = filterMatches(matches, bounds);
+      }
+    }
+    return sortMatches(filterMatches(matches, findFirstRange(matches, order, limit)), order);
   }
 
   async scanSummaryRows(generation: number, onRows: RowHandler<SummaryRow>): Promise<void> {
@@ -161,9 +189,21 @@ export class LokiQueryEngine implements QueryEngine {
     return this.database.adapter.unsafeExecute({ loki: () => this.collection.insert(rows) });
   }
 
-  deleteOtherGenerations(generation: number): Promise<void> {
-    return this.database.adapter.unsafeExecute({
-      loki: () => this.collection.removeWhere(row => row.generation !== generation),
-    });
+  async deleteInactiveBatch(activeGeneration: number): Promise<number> {
+    const positions: number[] = [];
+    const removeRows = (): void => {
+      const { data } = this.collection;
+      for (let index = 0; index < data.length && positions.length < DELETE_ROW_COUNT; index++) {
+        if (data[index].generation !== activeGeneration) {
+          positions.push(index);
+        }
+      }
+      // LokiJS reports a failed removal by returning null.
+      if (positions.length > 0 && this.collection.removeBatchByPositions(positions) === null) {
+        throw new Error(`LokiJS failed to remove ${positions.length} rows`);
+      }
+    };
+    await this.database.adapter.unsafeExecute({ loki: removeRows });
+    return positions.length;
   }
 }

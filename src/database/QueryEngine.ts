@@ -28,7 +28,8 @@ export interface QueryEngine {
   /** Delivers the rows that are not deleted, in any order, with at least the summary columns. */
   scanSummaryRows(generation: number, onRows: RowHandler<SummaryRow>): Promise<void>;
   insertRows(rows: LogRow[]): Promise<void>;
-  deleteOtherGenerations(generation: number): Promise<void>;
+  /** Deletes some of the rows of other generations, and returns their count. */
+  deleteInactiveBatch(activeGeneration: number): Promise<number>;
 }
 
 /** Returns the time of the last row if more rows may follow it, or null. */

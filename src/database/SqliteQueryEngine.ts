@@ -15,6 +15,7 @@ import { LOG_TABLE } from './schema';
 type RangeFetcher<Row> = (range: TimeRange, limit: number) => Promise<Row[]>;
 
 const MAX_SQL_LIMIT = 2 ** 31 - 1;
+const DELETE_ROW_COUNT = 500;
 
 async function fetchWithTies<Row extends SummaryRow>(
   fetchRange: RangeFetcher<Row>,
@@ -79,12 +80,17 @@ export class SqliteQueryEngine implements QueryEngine {
     return this.database.adapter.batch(rows.map(row => ['create', LOG_TABLE, row]));
   }
 
-  deleteOtherGenerations(generation: number): Promise<void> {
-    // Two ranges, because `!=` cannot use the index.
-    const condition = `generation < ${generation} or generation > ${generation}`;
-    return this.database.adapter.unsafeExecute({
-      sqls: [[`delete from ${LOG_TABLE} where ${condition}`, []]],
-    });
+  async deleteInactiveBatch(activeGeneration: number): Promise<number> {
+    const rowIds = await this.createQuery([
+      // Two ranges, because `!=` cannot use the index.
+      Q.or(
+        Q.where('generation', Q.lt(activeGeneration)),
+        Q.where('generation', Q.gt(activeGeneration)),
+      ),
+      Q.take(DELETE_ROW_COUNT),
+    ]).fetchIds();
+    await this.database.adapter.batch(rowIds.map(id => ['destroyPermanently', LOG_TABLE, id]));
+    return rowIds.length;
   }
 
   private createQuery(clauses: Q.Clause[]): Query<Model> {

@@ -5,7 +5,7 @@ import { FakeDatabaseDriver } from '@dev/fakes/FakeDatabaseDriver';
 import { createEntry, NOW_MS, PROPERTY_OPTIONS } from '@test/support/logFixtures';
 
 function openRepository() {
-  return LogRepository.open(new FakeDatabaseDriver());
+  return LogRepository.open(new FakeDatabaseDriver(), '');
 }
 
 async function fetchAllPages(repository, filter, limit) {

@@ -1,6 +1,7 @@
 import { Database } from '@nozbe/watermelondb';
 import fc from 'fast-check';
 
+import { ALL_TIME } from '@core/log/filter';
 import { convertEntryToRow, LogEntryModel } from '@database/logRow';
 import { LokiQueryEngine } from '@database/LokiQueryEngine';
 import { LOG_TABLE, migrations, schema } from '@database/schema';
@@ -71,4 +72,29 @@ test('both engines select the same rows in the same order of time', async () => 
     ),
     PROPERTY_OPTIONS,
   );
+});
+
+test.each(['asc', 'desc'])('LokiJS finds the first rows of a large table, %s', async order => {
+  const timesMs = fc.sample(fc.integer({ min: 0, max: 5000 }), { seed: 73, numRuns: 9000 });
+  const database = await createDatabase(timesMs.map(qsoDateMs => ({ generation: 0, qsoDateMs })));
+  const engine = await LokiQueryEngine.create(database);
+
+  const rows = await engine.fetchRows({ generation: 0, timeRanges: [ALL_TIME] }, order, 300);
+
+  const sortedMs = timesMs.sort((left, right) => (order === 'asc' ? left - right : right - left));
+  const expected = sortedMs.slice(0, sortedMs.lastIndexOf(sortedMs[299]) + 1);
+  expect(rows.map(row => row.qso_date_ms)).toEqual(expected);
+});
+
+test.each([
+  ['SQLite', async database => new SqliteQueryEngine(database)],
+  ['LokiJS', database => LokiQueryEngine.create(database)],
+])('the %s engine deletes only the rows of other generations', async (_, createEngine) => {
+  const database = await createDatabase([0, 1, 2].map(generation => ({ generation })));
+  const engine = await createEngine(database);
+
+  const counts = [await engine.deleteInactiveBatch(1), await engine.deleteInactiveBatch(1)];
+
+  expect(counts).toEqual([2, 0]);
+  expect(await database.get(LOG_TABLE).query().fetchIds()).toEqual(['1-1']);
 });

@@ -34,7 +34,7 @@ const EXPECTED_ENTRIES = JSON.parse(readFixture('entries.json'));
 test.each(listVersions(schema.version))('opens a database of version %i', async version => {
   const adapter = await (await createStoredDatabase(version)).testClone({ schema, migrations });
 
-  const repository = await LogRepository.open({ createAdapter: () => adapter });
+  const repository = await LogRepository.open({ createAdapter: () => adapter }, '');
 
   expect((await repository.fetchPage({}, 10)).entries).toEqual(EXPECTED_ENTRIES);
 });

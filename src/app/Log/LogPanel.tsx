@@ -19,6 +19,7 @@ import { formatCount } from '@utils/format';
 import { EntryList } from './EntryList';
 import { LogMenu } from './LogMenu';
 import { TotalTiles } from './TotalTiles';
+import { UnreadableLog } from './UnreadableLog';
 import { useEntryCount } from './useEntryCount';
 import { useLogPages } from './useLogPages';
 
@@ -55,20 +56,11 @@ export function LogPanel({
     () => (query === '' ? NO_FILTER : parseSearch(query, clock.getWallTimeMs())),
     [query, clock],
   );
-  const { pages, error, loadNextPage, reload } = useLogPages(filter);
+  const { pages, failure, loadNextPage, reload } = useLogPages(filter);
 
   function renderContent(): ReactElement {
-    if (error !== null) {
-      return (
-        <EmptyState
-          icon="error"
-          tone="transmit"
-          title="The log could not be read"
-          message={`New contacts are kept until it opens again. Check that the device has free storage. (${error})`}
-        >
-          <Button label="Try again" onPress={reload} />
-        </EmptyState>
-      );
+    if (failure) {
+      return <UnreadableLog error={failure.error} onRetry={reload} />;
     }
     if (!pages) {
       return <LoadingState label="Opening the log" />;

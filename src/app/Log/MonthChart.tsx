@@ -1,5 +1,5 @@
 import { UTCDate } from '@date-fns/utc';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 

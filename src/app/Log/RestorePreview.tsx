@@ -1,5 +1,5 @@
 import { UTCDate } from '@date-fns/utc';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 
 import { ListRow } from '@components/ListRow';
@@ -11,11 +11,16 @@ import { formatCount } from '@utils/format';
 
 interface RestorePreviewProps {
   readonly backup: BackupSummary;
-  readonly currentCount: number;
+  /** null if the current log cannot be read. */
+  readonly currentCount: number | null;
 }
 
-function describeData(contactCount: number, station: { callsign: string; grid: string }): string {
-  return `${formatCount(contactCount, 'contact')} · ${station.callsign} · ${station.grid}`;
+function describeData(
+  contactCount: number | null,
+  station: { callsign: string; grid: string },
+): string {
+  const contacts = contactCount === null ? 'Cannot be read' : formatCount(contactCount, 'contact');
+  return `${contacts} · ${station.callsign} · ${station.grid}`;
 }
 
 /** Shows what will replace what. */
@@ -36,7 +41,7 @@ export function RestorePreview({ backup, currentCount }: RestorePreviewProps): R
           subtitle={`${describeData(backup.contactCount, backup.profile)}\nMade ${createdAt}`}
         />
       </Section>
-      {currentCount > 0 && (
+      {currentCount !== 0 && (
         <Text variant="control">
           Contacts that are not in the backup will be lost. This cannot be undone.
         </Text>

@@ -9,11 +9,12 @@ import { ProgressBar } from '@components/ProgressBar';
 import { Sheet } from '@components/Sheet';
 import { Text } from '@components/Text';
 import { useServices } from '@hooks/useServices';
-import type { TransferKind } from '@services/log/LogTransferService';
+import type { TransferKind, TransferState } from '@services/log/LogTransferService';
 import { formatCount } from '@utils/format';
 
 import { ImportResult } from './ImportResult';
 import { RestorePreview } from './RestorePreview';
+import { NEWER_DATABASE_TEXT } from './UnreadableLog';
 
 const UNCHANGED = 'Your log and settings are unchanged.';
 
@@ -28,6 +29,22 @@ const TEXTS: Record<TransferKind, Record<'running' | 'failed' | 'consequence', s
   validate: { running: 'Checking the backup', failed: 'Cannot restore', consequence: UNCHANGED },
   restore: { running: 'Restoring', failed: 'Restore failed', consequence: UNCHANGED },
 };
+
+type Failure = Extract<TransferState, { status: 'failed' }>;
+
+function describeFailure({ kind, cause, message }: Failure): { title: string; message: string } {
+  switch (cause) {
+    case 'invalidFile':
+      return { title: message, message: UNCHANGED };
+    case 'newerDatabase':
+      return NEWER_DATABASE_TEXT;
+    case 'storage':
+      return {
+        title: TEXTS[kind].consequence,
+        message: `Check that the device has free storage. (${message})`,
+      };
+  }
+}
 
 interface TransferSheetProps {
   readonly isChoosingScope: boolean;
@@ -117,15 +134,7 @@ export function TransferSheet({ isChoosingScope, onCloseScope }: TransferSheetPr
     case 'failed':
       return (
         <Sheet isVisible title={TEXTS[state.kind].failed} onClose={dismiss}>
-          {state.isInvalidFile ? (
-            <Banner kind="error" title={state.message} message={UNCHANGED} />
-          ) : (
-            <Banner
-              kind="error"
-              title={TEXTS[state.kind].consequence}
-              message={`Check that the device has free storage. (${state.message})`}
-            />
-          )}
+          <Banner kind="error" {...describeFailure(state)} />
           {doneButton}
         </Sheet>
       );

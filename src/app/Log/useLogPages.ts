@@ -5,7 +5,6 @@ import type { LogFilter } from '@core/log/filter';
 import type { LogPage } from '@database/LogRepository';
 import { useServices } from '@hooks/useServices';
 import { PAGE_SIZE } from '@services/log/LogbookService';
-import { getErrorMessage } from '@utils/errors';
 
 interface LoadedPages extends LogPage {
   readonly filter: LogFilter;
@@ -14,7 +13,7 @@ interface LoadedPages extends LogPage {
 export interface LogPages {
   /** null until the first page has loaded. Earlier results stay while a new search loads. */
   readonly pages: LoadedPages | null;
-  readonly error: string | null;
+  readonly failure: { readonly error: unknown } | null;
   loadNextPage(): void;
   reload(): void;
 }
@@ -24,7 +23,7 @@ export function useLogPages(filter: LogFilter): LogPages {
   const { logbook } = useServices();
   const revision = useStore(logbook.store, state => state.revision);
   const [pages, setPages] = useState<LoadedPages | null>(null);
-  const [error, setError] = useState<string | null>(null);
+  const [failure, setFailure] = useState<LogPages['failure']>(null);
   const [reloadCount, setReloadCount] = useState(0);
   const latestPages = useRef(pages);
 
@@ -41,10 +40,10 @@ export function useLogPages(filter: LogFilter): LogPages {
       page => {
         if (isCurrent) {
           setPages({ ...page, filter });
-          setError(null);
+          setFailure(null);
         }
       },
-      failure => isCurrent && setError(getErrorMessage(failure)),
+      error => isCurrent && setFailure({ error }),
     );
     return () => {
       isCurrent = false;
@@ -60,9 +59,9 @@ export function useLogPages(filter: LogFilter): LogPages {
         const extended = { ...pages, ...page, entries: [...pages.entries, ...page.entries] };
         setPages(current => (current === pages ? extended : current));
       },
-      failure => setError(getErrorMessage(failure)),
+      error => setFailure({ error }),
     );
   }, [logbook, pages]);
 
-  return { pages, error, loadNextPage, reload: () => setReloadCount(count => count + 1) };
+  return { pages, failure, loadNextPage, reload: () => setReloadCount(count => count + 1) };
 }

@@ -1,5 +1,11 @@
 import { UTCDate } from '@date-fns/utc';
-import { endOfDay, endOfMonth, endOfYear, isValid, parse, startOfDay, subDays } from 'date-fns';
+import { endOfDay } from 'date-fns/endOfDay';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { endOfYear } from 'date-fns/endOfYear';
+import { isValid } from 'date-fns/isValid';
+import { parse } from 'date-fns/parse';
+import { startOfDay } from 'date-fns/startOfDay';
+import { subDays } from 'date-fns/subDays';
 
 import { MIN_QSO_YEAR, type TimeRange } from './filter';
 

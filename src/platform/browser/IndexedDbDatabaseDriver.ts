@@ -29,10 +29,10 @@ function saveDatabase(loki: Loki): Promise<void> {
 export class IndexedDbDatabaseDriver implements DatabaseDriver {
   private adapter: LokiJSAdapter | null = null;
 
-  createAdapter(options: AdapterOptions): DatabaseAdapter {
+  createAdapter({ nameSuffix, ...options }: AdapterOptions): DatabaseAdapter {
     this.adapter = new LokiJSAdapter({
       ...options,
-      dbName: 'faintwave',
+      dbName: `faintwave${nameSuffix}`,
       useWebWorker: false,
       useIncrementalIndexedDB: true,
       extraLokiOptions: { autosave: false },

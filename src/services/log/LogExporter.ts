@@ -70,6 +70,7 @@ export class LogExporter {
     const name = `${nameParts.filter(Boolean).join('-')}.${format.extension}`;
     await logbook.retryUnsavedContacts();
     const totalCount = await logbook.countEntries(filter);
+    await job.passCheckpoint();
     const file = await fileStore.createFile(name, format.mimeType);
 
     // An entry whose time is edited during the scan could otherwise be written twice.

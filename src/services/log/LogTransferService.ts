@@ -9,6 +9,7 @@ import { getErrorMessage } from '@utils/errors';
 
 import type { Service } from '../Service';
 import { AdifImport, type ImportSummary } from './AdifImport';
+import { NewerDatabaseError } from './DatabaseLocator';
 import { Job, JobCancelledError } from './Job';
 import type { LogbookService } from './LogbookService';
 import type { LogDatabase } from './LogDatabase';
@@ -17,16 +18,26 @@ import type { RestoreService } from './RestoreService';
 
 export type TransferKind = 'import' | 'export' | 'backup' | 'validate' | 'restore';
 
+export type FailureCause = 'invalidFile' | 'newerDatabase' | 'storage';
+
 export type TransferState =
   | { status: 'idle' }
   | { status: 'running'; kind: TransferKind; percent: number }
   | { status: 'imported'; summary: ImportSummary }
   | { status: 'shared'; kind: 'export' | 'backup'; fileName: string; contactCount: number }
-  | { status: 'validated'; file: PickedFile; backup: BackupSummary; currentCount: number }
+  /** `currentCount` is null if the current log cannot be read. */
+  | { status: 'validated'; file: PickedFile; backup: BackupSummary; currentCount: number | null }
   | { status: 'restored'; backup: BackupSummary }
-  | { status: 'failed'; kind: TransferKind; message: string; isInvalidFile: boolean };
+  | { status: 'failed'; kind: TransferKind; message: string; cause: FailureCause };
 
 const IDLE: TransferState = { status: 'idle' };
+
+function getFailureCause(error: unknown): FailureCause {
+  if (error instanceof InvalidFileError) {
+    return 'invalidFile';
+  }
+  return error instanceof NewerDatabaseError ? 'newerDatabase' : 'storage';
+}
 
 export interface LogTransferDependencies {
   readonly database: LogDatabase;
@@ -74,7 +85,7 @@ export class LogTransferService implements Service {
 
   /** Picks and validates a backup. Nothing changes until `confirmRestore`. */
   prepareRestore(): Promise<void> {
-    const { logbook, restore, fileStore } = this.dependencies;
+    const { restore, fileStore } = this.dependencies;
     return this.runJob('validate', async job => {
       const file = await fileStore.pickFile();
       if (!file) {
@@ -82,7 +93,8 @@ export class LogTransferService implements Service {
       }
       job.reportProgress(0);
       const backup = await restore.validateBackup(file, job);
-      return { status: 'validated', file, backup, currentCount: await logbook.countEntries() };
+      const currentCount = await restore.countCurrentContacts(job);
+      return { status: 'validated', file, backup, currentCount };
     });
   }
 
@@ -91,9 +103,14 @@ export class LogTransferService implements Service {
     if (state.status !== 'validated') {
       return;
     }
+    const { logbook, restore } = this.dependencies;
     await this.runJob('restore', async job => {
       job.reportProgress(0);
-      const backup = await this.dependencies.restore.restoreBackup(state.file, job);
+      const backup =
+        state.currentCount === null
+          ? await restore.restoreIntoNewDatabase(state.file, job)
+          : await restore.restoreBackup(state.file, job);
+      await logbook.retryUnsavedContacts();
       return { status: 'restored', backup };
     });
   }
@@ -132,8 +149,12 @@ export class LogTransferService implements Service {
       if (error instanceof JobCancelledError) {
         return IDLE;
       }
-      const isInvalidFile = error instanceof InvalidFileError;
-      return { status: 'failed', kind, message: getErrorMessage(error), isInvalidFile };
+      return {
+        status: 'failed',
+        kind,
+        message: getErrorMessage(error),
+        cause: getFailureCause(error),
+      };
     });
     this.job = null;
     this.store.setState(result, true);

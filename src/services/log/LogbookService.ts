@@ -49,6 +49,7 @@ export class LogbookService implements Service {
   /** Contacts that are not yet durable in the database, by id. `journal` mirrors it. */
   private readonly pendingContacts = new Map<string, LogEntry>();
   private readonly journal: StoredValue<LogEntry[]>;
+  private isJournalLoaded = false;
   private cancelRetry: CancelTimer | null = null;
 
   constructor({ database, clock, keyValueStore, profile }: LogbookDependencies) {
@@ -65,7 +66,7 @@ export class LogbookService implements Service {
   async start(): Promise<void> {
     REVISION_EVENTS.forEach(type => this.database.events.on(type, this.incrementRevision));
     try {
-      (await this.journal.read())?.forEach(entry => this.pendingContacts.set(entry.id, entry));
+      await this.loadJournal();
     } catch (error) {
       this.store.setState({ saveError: getErrorMessage(error) });
     }
@@ -199,8 +200,17 @@ export class LogbookService implements Service {
     contacts.forEach(contact => this.pendingContacts.delete(contact.id));
   }
 
+  private async loadJournal(): Promise<void> {
+    if (!this.isJournalLoaded) {
+      (await this.journal.read())?.forEach(entry => this.pendingContacts.set(entry.id, entry));
+      this.isJournalLoaded = true;
+    }
+  }
+
   private async writeJournal(): Promise<void> {
     try {
+      // A journal that could not be read at launch may hold contacts, so it is never overwritten.
+      await this.loadJournal();
       await this.journal.write([...this.pendingContacts.values()]);
     } catch {
       // The database write decides what is reported; each retry writes the journal again.

@@ -5,15 +5,18 @@ import {
   restoredProfileSchema,
 } from '@core/backup/backupFormat';
 import { BackupParser, type BackupSummary } from '@core/backup/BackupParser';
-import type { LogRepository } from '@database/LogRepository';
+import type { LogManifest, LogRepository } from '@database/LogRepository';
+import type { Clock } from '@platform/Clock';
 import type { PickedFile } from '@platform/FileStore';
 
 import type { ProfileService } from '../ProfileService';
 import type { Service } from '../Service';
-import { assertFileSize, type Job, readFileText } from './Job';
+import { NewerDatabaseError } from './DatabaseLocator';
+import { assertFileSize, type Job, JobCancelledError, readFileText } from './Job';
 import type { LogDatabase } from './LogDatabase';
+import { TimeSlicer } from './TimeSlicer';
 
-export const MAX_BACKUP_MEGABYTES = 2000;
+const MAX_BACKUP_MEGABYTES = 2000;
 
 async function readBackup(
   file: PickedFile,
@@ -36,14 +39,15 @@ export class RestoreService implements Service {
   constructor(
     private readonly database: LogDatabase,
     private readonly profile: ProfileService,
+    private readonly clock: Clock,
   ) {}
 
   start(): void {
-    this.database.events.on('opened', this.recoverInterruptedRestore);
+    this.database.events.on('opened', this.applyPendingProfile);
   }
 
   stop(): void {
-    this.database.events.off('opened', this.recoverInterruptedRestore);
+    this.database.events.off('opened', this.applyPendingProfile);
   }
 
   /** Checks the whole file and changes nothing. */
@@ -51,16 +55,31 @@ export class RestoreService implements Service {
     return readBackup(file, job, () => {});
   }
 
+  /** Reads every row, because a corrupt table can still be counted. Returns null if that fails. */
+  async countCurrentContacts(job: Job): Promise<number | null> {
+    let contactCount = 0;
+    try {
+      const repository = await this.database.getRepository();
+      await repository.scanSummaries(contacts => {
+        contactCount += contacts.length;
+        return job.passCheckpoint();
+      });
+      return contactCount;
+    } catch (error) {
+      if (error instanceof JobCancelledError || error instanceof NewerDatabaseError) {
+        throw error;
+      }
+      return null;
+    }
+  }
+
   /** A rejection means that the log and the profile are as before. */
   restoreBackup(file: PickedFile, job: Job): Promise<BackupSummary> {
     return this.database.runExclusive(async repository => {
-      const generation = repository.getManifest().generation + 1;
+      const oldManifest = repository.getManifest();
       try {
-        await repository.deleteInactiveGenerations();
-        const summary = await readBackup(file, job, entries =>
-          repository.insertEntries(entries, generation),
-        );
-        await this.commitGeneration(repository, generation, summary.profile);
+        const summary = await this.writeNextGeneration(repository, file, job);
+        await this.applyProfileOrRollBack(repository, summary.profile, oldManifest);
         this.database.events.emit('replaced');
         return summary;
       } finally {
@@ -69,22 +88,48 @@ export class RestoreService implements Service {
     });
   }
 
-  private async commitGeneration(
+  /** For a log that cannot be read. A rejection leaves it, and the profile, as before. */
+  async restoreIntoNewDatabase(file: PickedFile, job: Job): Promise<BackupSummary> {
+    const summary = await this.database.runOnReplacement(repository =>
+      this.writeNextGeneration(repository, file, job),
+    );
+    await this.applyPendingProfile();
+    return summary;
+  }
+
+  private async writeNextGeneration(
     repository: LogRepository,
-    generation: number,
-    pendingProfile: RestoredProfile,
+    file: PickedFile,
+    job: Job,
+  ): Promise<BackupSummary> {
+    const generation = repository.getManifest().generation + 1;
+    await repository.deleteInactiveGenerations(() => job.passCheckpoint());
+    const summary = await readBackup(file, job, entries =>
+      repository.insertEntries(entries, generation),
+    );
+    await repository.commitManifest({ generation, pendingProfile: summary.profile });
+    return summary;
+  }
+
+  /** Rejects only if the old log and the old profile are in force again. */
+  private async applyProfileOrRollBack(
+    repository: LogRepository,
+    restored: RestoredProfile,
+    oldManifest: LogManifest,
   ): Promise<void> {
-    const oldManifest = repository.getManifest();
     const oldProfile = this.profile.getProfile();
-    await repository.commitManifest({ generation, pendingProfile });
-    if (!(await this.applyProfile(pendingProfile))) {
+    const isStored = await this.applyProfile(restored);
+    const { generation } = repository.getManifest();
+    try {
+      await repository.commitManifest(isStored ? { generation } : oldManifest);
+    } catch {
+      // The restore stands. Its manifest still holds the profile, which the next launch stores.
+      return;
+    }
+    if (!isStored) {
       await this.profile.update(oldProfile);
-      await repository.commitManifest(oldManifest);
       throw new Error('The settings could not be stored');
     }
-    await repository.commitManifest({ generation }).catch(() => {
-      // The restore is complete. The next launch applies the same profile once more.
-    });
   }
 
   private applyProfile(restored: RestoredProfile): Promise<boolean> {
@@ -92,16 +137,17 @@ export class RestoreService implements Service {
   }
 
   private async deleteUnusedRows(repository: LogRepository): Promise<void> {
+    const slicer = new TimeSlicer(this.clock);
     try {
-      await repository.deleteInactiveGenerations();
+      await repository.deleteInactiveGenerations(() => slicer.yieldIfDue());
       await repository.flush();
     } catch {
       // No query selects these rows, and the next restore deletes them before it starts.
     }
   }
 
-  /** Completes a restore whose process ended between the manifest and the profile. */
-  private readonly recoverInterruptedRestore = (): void => {
+  /** Completes a restore that has committed its manifest but not stored its profile. */
+  private readonly applyPendingProfile = (): Promise<void> =>
     this.database
       .runExclusive(async repository => {
         const { generation, pendingProfile } = repository.getManifest();
@@ -114,5 +160,4 @@ export class RestoreService implements Service {
       .catch(() => {
         // The manifest still holds the profile, so the next launch tries again.
       });
-  };
 }

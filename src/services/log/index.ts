@@ -2,6 +2,7 @@ import type { Platform } from '@platform/Platform';
 
 import type { ProfileService } from '../ProfileService';
 import type { ServiceGroup } from '../Service';
+import { DatabaseLocator } from './DatabaseLocator';
 import { LogbookService } from './LogbookService';
 import { LogDatabase } from './LogDatabase';
 import { LogExporter } from './LogExporter';
@@ -26,11 +27,11 @@ export function createLogServices({
   profile,
 }: LogDependencies): ServiceGroup<LogServices> {
   const { clock, fileStore, keyValueStore } = platform;
-  const database = new LogDatabase(platform.databaseDriver);
+  const database = new LogDatabase(platform.databaseDriver, new DatabaseLocator(keyValueStore));
   const logbook = new LogbookService({ database, clock, keyValueStore, profile });
   const worked = new WorkedService(database, clock);
   const exporter = new LogExporter({ logbook, profile, fileStore, clock });
-  const restore = new RestoreService(database, profile);
+  const restore = new RestoreService(database, profile, clock);
   const logTransfer = new LogTransferService({
     database,
     logbook,

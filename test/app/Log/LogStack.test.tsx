@@ -1,7 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { BACKUP_FOOTER, formatBackupEntry, formatBackupHeader } from '@core/backup/backupFormat';
+import { schema } from '@database/schema';
 import { createTestPlatform } from '@test/support/createTestPlatform';
-import { createFields } from '@test/support/logFixtures';
+import { createEntry, createFields, NOW_MS } from '@test/support/logFixtures';
 import { findEntryRow, renderLog } from '@test/support/logScreen';
 
 function pressButton(user, name) {
@@ -117,4 +119,29 @@ test('offers to open the database again after a failure', async () => {
   await pressButton(user, 'Try again');
 
   expect(await screen.findByText('No contacts yet.')).toBeOnTheScreen();
+});
+
+test('restores a backup over a corrupt database', async () => {
+  const platform = createTestPlatform();
+  platform.databaseDriver.isCorrupt = true;
+  const header = formatBackupHeader({ callsign: 'PA0ABC', grid: 'JO22' }, NOW_MS);
+  const backup = header + formatBackupEntry(createEntry('a'), 0) + BACKUP_FOOTER;
+  platform.fileStore.setPickedFile('backup.json', backup);
+  const { user } = await renderLog([], { platform });
+
+  await user.press(await screen.findByRole('button', { name: 'Restore a backup' }));
+  await user.press(await screen.findByRole('button', { name: 'Replace log and settings' }));
+  await user.press(await screen.findByRole('button', { name: 'Done' }));
+
+  expect(await findEntryRow('K1ABC')).toBeOnTheScreen();
+});
+
+test('asks for an update when a newer release has migrated the database', async () => {
+  const platform = createTestPlatform();
+  const value = { schemaVersion: schema.version + 1, replacementCount: 0 };
+  await platform.keyValueStore.setItem('logDatabase', JSON.stringify({ version: 1, value }));
+
+  await renderLog([], { platform });
+
+  expect(await screen.findByText('Update Faintwave to open your log')).toBeOnTheScreen();
 });

@@ -125,3 +125,21 @@ test('keeps the QRZ state of an edited entry', async () => {
     qrzLogId: '42',
   });
 });
+
+test('keeps the contacts of a journal that could not be read at launch', async () => {
+  const { logbook, platform } = await startLog();
+  platform.databaseDriver.writeError = new Error('disk full');
+  await logbook.addContact('a', createFields());
+  platform.databaseDriver.writeError = null;
+  const getItem = platform.keyValueStore.getItem.bind(platform.keyValueStore);
+  const spy = jest.spyOn(platform.keyValueStore, 'getItem');
+  spy.mockImplementation(key =>
+    key === 'pendingContacts' ? Promise.reject(new Error('I/O error')) : getItem(key),
+  );
+  await (await startLog(platform)).logbook.addContact('b', createFields({ call: 'G4ABC' }));
+  spy.mockRestore();
+
+  const relaunched = await startLog(platform);
+
+  expect(await relaunched.logbook.countEntries()).toBe(2);
+});

@@ -177,3 +177,21 @@ test('keeps a contact that is completed during the restore', async () => {
   expect(await log.logbook.findEntry('new')).not.toBeNull();
   expect(log.worked.store.getState().statistics.contactCount).toBe(501);
 });
+
+test('completes the restore if neither the profile nor the rollback can be stored', async () => {
+  const backup = await createBackupText(createAdifFile(3));
+  const log = await startLogWithOneEntry();
+  const setItem = jest.spyOn(log.platform.keyValueStore, 'setItem').mockImplementation(() => {
+    log.platform.databaseDriver.flushError = DISK_FULL;
+    return Promise.reject(DISK_FULL);
+  });
+
+  const state = await log.restoreText(backup);
+  setItem.mockRestore();
+  log.platform.databaseDriver.flushError = null;
+
+  const expected = { callsign: 'PA0ABC', count: 3, mark: 'newCountry' };
+  expect(state.status).toBe('restored');
+  expect(await summarizeData(log)).toEqual(expected);
+  expect(await summarizeData(await startLog(log.platform))).toEqual(expected);
+});

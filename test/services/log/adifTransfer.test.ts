@@ -158,3 +158,31 @@ test('shares nothing when the file cannot be written', async () => {
   expect(logTransfer.store.getState()).toMatchObject({ status: 'failed', kind: 'export' });
   expect(platform.fileStore.sharedFiles).toEqual([]);
 });
+
+test.each([
+  ['two contacts with one station', createAdifRecord({ TIME_ON: '180000' })],
+  ['a contact and the header of an appended file', `<EOH>${createAdifRecord({ CALL: 'G4ABC' })}`],
+])('reports a missing <EOR> between %s', async (_, nextText) => {
+  const { importText } = await startLog();
+
+  const { summary } = await importText(createAdifRecord().replace('<EOR>', '') + nextText);
+
+  expect(summary.skippedByReason).toEqual({ damaged: 1 });
+});
+
+test('takes a band without its unit as that band', async () => {
+  const { importText } = await startLog();
+
+  const { summary } = await importText(createAdifRecord() + createAdifRecord({ BAND: '20' }));
+
+  expect(summary.skippedByReason).toEqual({ duplicate: 1 });
+});
+
+test('makes a long import durable in parts', async () => {
+  const { importText, platform } = await startLog();
+  const flush = jest.spyOn(platform.databaseDriver, 'flush');
+
+  await importText(createAdifFile(4500));
+
+  expect(flush).toHaveBeenCalledTimes(3);
+});
