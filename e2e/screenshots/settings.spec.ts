@@ -1,6 +1,6 @@
 import { test } from '@playwright/test';
 
-import { captureScreen } from '../support/captureScreen';
+import { captureLargeText, captureScreen, captureWithKeyboard } from '../support/captureScreen';
 import { openStation, openTab } from '../support/preview';
 
 async function press(page, name) {
@@ -24,6 +24,7 @@ test('settings', async ({ page }) => {
   await openStation(page, { permission: 'denied' });
   await openTab(page, 'Settings');
   await captureScreen(page, 'settings');
+  await captureLargeText(page, 'settings');
   await captureEnd(page, 'settings-end');
 
   for (const [rowName, name] of [
@@ -42,6 +43,7 @@ test('settings', async ({ page }) => {
   await page.getByRole('textbox', { name: 'Grid' }).fill('ZZ99');
   await press(page, 'Save');
   await captureScreen(page, 'settings-identity');
+  await captureWithKeyboard(page, 'settings-identity', page.getByRole('textbox', { name: 'Grid' }));
   await goBack(page);
   await press(page, 'Discard');
 
@@ -58,6 +60,7 @@ test('clock settings', async ({ page }) => {
   await openTab(page, 'Settings');
   await press(page, /^Clock/);
   await captureScreen(page, 'settings-clock');
+  await captureLargeText(page, 'settings-clock');
   await page.getByRole('switch', { name: 'Manual correction' }).click();
   await press(page, 'Adjust by +1.0 s');
   await press(page, 'Adjust by +1.0 s');
@@ -71,6 +74,7 @@ test('audio settings', async ({ page }) => {
   await openTab(page, 'Settings');
   await press(page, /^Input/);
   await captureScreen(page, 'settings-audio');
+  await captureLargeText(page, 'settings-audio');
   await press(page, 'Send test tone');
   await captureEnd(page, 'settings-audio-end');
 });

@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { answerStrongCq, enableTransmit, waitForLoggedContact } from '../station/stationPage';
-import { captureScreen } from '../support/captureScreen';
+import { captureLargeText, captureScreen, captureWithKeyboard } from '../support/captureScreen';
 import { openPreview, openStation, openTab, selectDevOption } from '../support/preview';
 
 test('onboarding', async ({ page }) => {
@@ -12,6 +12,8 @@ test('onboarding', async ({ page }) => {
   await page.getByRole('textbox', { name: 'Grid' }).fill('ZZ99');
   await page.getByRole('button', { name: 'Continue' }).click();
   await captureScreen(page, 'onboarding-invalid');
+  await captureLargeText(page, 'onboarding-invalid');
+  await captureWithKeyboard(page, 'onboarding', page.getByRole('textbox', { name: 'Grid' }));
 });
 
 test('station before the first decode', async ({ page }) => {
@@ -20,11 +22,14 @@ test('station before the first decode', async ({ page }) => {
 
   await page.getByRole('button', { name: /^Band:/ }).click();
   await captureScreen(page, 'station-band');
+  await captureLargeText(page, 'station-band');
+  await captureWithKeyboard(page, 'station-band', page.getByRole('textbox', { name: /MHz/ }));
 });
 
 test('station without the microphone', async ({ page }) => {
   await openStation(page, { permission: 'denied' });
   await captureScreen(page, 'station-denied');
+  await captureLargeText(page, 'station-denied');
 });
 
 test('station during a contact', async ({ page }) => {
@@ -33,8 +38,12 @@ test('station during a contact', async ({ page }) => {
   await answerStrongCq(page);
   await expect(page.getByText(/^Sen(ding|t) R-report/)).toBeVisible({ timeout: 120_000 });
   await expect(page.getByText(/^Transmitting/)).toBeVisible();
+  await selectDevOption(page, 'storage', 'full');
   await captureScreen(page, 'station-contact');
 
+  await expect(page.getByText(/not in the log yet$/)).toBeVisible({ timeout: 120_000 });
+  await captureScreen(page, 'station-unsaved');
+  await selectDevOption(page, 'storage', 'working');
   await waitForLoggedContact(page);
   await captureScreen(page, 'station-logged');
 

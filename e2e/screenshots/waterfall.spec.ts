@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { captureScreen } from '../support/captureScreen';
+import { captureLargeText, captureScreen } from '../support/captureScreen';
 import { openStation, openTab } from '../support/preview';
 
 test('waterfall', async ({ page }) => {
@@ -19,4 +19,5 @@ test('waterfall without the microphone', async ({ page }) => {
   await openStation(page, { permission: 'denied' });
   await openTab(page, 'Waterfall');
   await captureScreen(page, 'waterfall-denied');
+  await captureLargeText(page, 'waterfall-denied');
 });

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useAnnouncement } from '@hooks/useAnnouncement';
 import { useColors } from '@hooks/useTheme';
 import { type Tone, TONE_COLORS } from '@theme/colors';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@theme/layout';
+import { MAX_BAR_FONT_SCALE, MAX_DETAIL_FONT_SCALE } from '@theme/typography';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -42,22 +44,33 @@ export function Banner({
 }: BannerProps): ReactElement {
   const colors = useColors();
   const { foreground, tint } = TONE_COLORS[KIND_TONES[kind]];
+  useAnnouncement(title);
   return (
     <View style={[styles.banner, { backgroundColor: colors[tint] }, style]}>
       <Icon name={icon} color={foreground} />
       <View accessible role="alert" aria-live="polite" style={styles.labels}>
-        <Text variant="control" isBold>
+        <Text variant="control" isBold maxFontSizeMultiplier={MAX_DETAIL_FONT_SCALE}>
           {title}
         </Text>
         {message ? (
-          <Text variant="caption" color="textSecondary">
+          <Text
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_DETAIL_FONT_SCALE}
+          >
             {message}
           </Text>
         ) : null}
       </View>
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>
-          <Text variant="control" color={foreground} isBold isCentered>
+          <Text
+            variant="control"
+            color={foreground}
+            isBold
+            isCentered
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {action.label}
           </Text>
         </Touchable>
@@ -93,7 +106,7 @@ const styles = StyleSheet.create({
   action: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
-    maxWidth: '30%',
+    maxWidth: '34%',
     justifyContent: 'center',
     paddingHorizontal: SPACING.sm,
   },

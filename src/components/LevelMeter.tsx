@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useServices } from '@hooks/useServices';
+import { useStoreWhileFocused } from '@hooks/useStoreWhileFocused';
 import { useColors } from '@hooks/useTheme';
 import { SPACING } from '@theme/layout';
 
@@ -17,7 +18,7 @@ export function LevelMeter(): ReactElement {
   const { audio } = useServices();
   const isCapturing = useStore(audio.store, state => state.status === 'running');
   const isClipping = useStore(audio.levelStore, state => state.advice === 'clipping');
-  const litBarCount = useStore(
+  const litBarCount = useStoreWhileFocused(
     audio.levelStore,
     ({ rmsDbfs }) => BAR_THRESHOLDS_DBFS.filter(dbfs => rmsDbfs !== null && rmsDbfs >= dbfs).length,
   );

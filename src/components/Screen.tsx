@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '@hooks/useTheme';
-import { GUTTER, MIN_TOUCH_SIZE, SPACING } from '@theme/layout';
+import { CONTENT_COLUMN, GUTTER, MIN_TOUCH_SIZE, SPACING } from '@theme/layout';
+import { MAX_BAR_FONT_SCALE } from '@theme/typography';
 
 import { Text } from './Text';
 
@@ -11,18 +12,26 @@ interface ScreenProps {
   readonly title?: string;
   /** Buttons beside the title. */
   readonly actions?: ReactNode;
+  /** Aligns the title with the column of a ScrollContent in a wide window. */
+  readonly isColumn?: boolean;
   readonly children: ReactNode;
 }
 
 /** The frame of a screen that has no native header. It keeps content below the status bar. */
-export function Screen({ title, actions, children }: ScreenProps): ReactElement {
+export function Screen({ title, actions, isColumn, children }: ScreenProps): ReactElement {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   return (
     <View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       {title ? (
-        <View style={styles.header}>
-          <Text role="heading" variant="title" numberOfLines={1} style={styles.title}>
+        <View style={[styles.header, isColumn && CONTENT_COLUMN]}>
+          <Text
+            role="heading"
+            variant="title"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.title}
+          >
             {title}
           </Text>
           {actions}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 
-import { GUTTER, MAX_CONTENT_WIDTH, SPACING } from '@theme/layout';
+import { CONTENT_COLUMN, GUTTER, SPACING } from '@theme/layout';
 
 /** The scrolling column of a form or settings page, with gutters and a maximum width. */
 export function ScrollContent({ contentContainerStyle, ...props }: ScrollViewProps): ReactElement {
@@ -16,10 +16,8 @@ export function ScrollContent({ contentContainerStyle, ...props }: ScrollViewPro
 
 const styles = StyleSheet.create({
   content: {
+    ...CONTENT_COLUMN,
     flexGrow: 1,
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
     gap: 20,
     paddingHorizontal: GUTTER,
     paddingTop: SPACING.sm,

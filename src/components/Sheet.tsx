@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWideLayout } from '@hooks/useIsWideLayout';
 import { createThemedStyles } from '@hooks/useTheme';
 import { GUTTER, RADIUS, SPACING } from '@theme/layout';
+import { MAX_BAR_FONT_SCALE } from '@theme/typography';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -41,9 +42,17 @@ export function Sheet({ isVisible, title, children, onClose }: SheetProps): Reac
         style={[styles.scrim, isWide && styles.wideScrim, { paddingTop: insets.top + SPACING.xl }]}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={[styles.panel, isWide ? styles.widePanel : { paddingBottom: insets.bottom }]}>
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.panel, isWide ? styles.widePanel : { paddingBottom: insets.bottom }]}
+        >
           <View style={styles.header}>
-            <Text role="heading" variant="heading" style={styles.title}>
+            <Text
+              role="heading"
+              variant="heading"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              style={styles.title}
+            >
               {title}
             </Text>
             {onClose && (

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { SPACING } from '@theme/layout';
 import { MAX_BAR_FONT_SCALE } from '@theme/typography';
@@ -17,6 +17,7 @@ interface StepperProps {
   /** Shown under the value. */
   readonly caption?: string;
   readonly formatValue?: (value: number) => string;
+  readonly style?: StyleProp<ViewStyle>;
   onChange(value: number): void;
 }
 
@@ -28,10 +29,11 @@ export function Stepper({
   step = 1,
   caption,
   formatValue = String,
+  style,
   onChange,
 }: StepperProps): ReactElement {
   return (
-    <View style={styles.stepper}>
+    <View style={[styles.stepper, style]}>
       <IconButton
         icon="minus"
         label={`Decrease ${label}`}
@@ -77,5 +79,5 @@ export function Stepper({
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  value: { minWidth: 60 },
+  value: { flexGrow: 1, minWidth: 60 },
 });

@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
-import { Switch as NativeSwitch } from 'react-native';
+import { StyleSheet, Switch as NativeSwitch } from 'react-native';
 
+import { useInteractionListener } from '@hooks/useInteractionListener';
 import { useColors } from '@hooks/useTheme';
+import { MIN_TOUCH_SIZE } from '@theme/layout';
+
+const HEIGHT = 28;
 
 export interface SwitchProps {
   readonly label: string;
@@ -10,16 +14,26 @@ export interface SwitchProps {
   onValueChange(value: boolean): void;
 }
 
-export function Switch({ label, ...props }: SwitchProps): ReactElement {
+export function Switch({ label, onValueChange, ...props }: SwitchProps): ReactElement {
   const colors = useColors();
-  // react-native-web colours the thumb of a switch that is on through its own prop.
-  const thumbProps = { thumbColor: colors.onFill, activeThumbColor: colors.onFill };
+  const reportInteraction = useInteractionListener();
   return (
     <NativeSwitch
       aria-label={label}
       trackColor={{ false: colors.switchTrack, true: colors.accentFill }}
-      {...thumbProps}
+      thumbColor={colors.onFill}
+      hitSlop={(MIN_TOUCH_SIZE - HEIGHT) / 2}
       {...props}
+      onValueChange={value => {
+        reportInteraction();
+        onValueChange(value);
+      }}
+      style={styles.switch}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // On iOS, the default alignment is the top of the row.
+  switch: { height: HEIGHT, alignSelf: 'center' },
+});

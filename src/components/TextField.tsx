@@ -1,6 +1,8 @@
 import { type ComponentRef, type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
+import { useAnnouncement } from '@hooks/useAnnouncement';
+import { useInteractionListener } from '@hooks/useInteractionListener';
 import { createThemedStyles, useColors } from '@hooks/useTheme';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@theme/layout';
 import { MAX_FONT_SCALE, MONO_FONT, TEXT_VARIANTS } from '@theme/typography';
@@ -39,12 +41,15 @@ export function TextField({
   style,
   onFocus,
   onBlur,
+  onChangeText,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const colors = useColors();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const reportInteraction = useInteractionListener();
   const note = error ?? hint;
+  useAnnouncement(error);
 
   return (
     <View style={[styles.field, style]}>
@@ -69,7 +74,13 @@ export function TextField({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.accent}
+          // Callsigns, grids and messages are Latin letters, whatever the phone's language.
+          keyboardType={inputProps.autoCapitalize === 'characters' ? 'ascii-capable' : undefined}
           {...inputProps}
+          onChangeText={text => {
+            reportInteraction();
+            onChangeText?.(text);
+          }}
           onFocus={event => {
             setIsFocused(true);
             onFocus?.(event);

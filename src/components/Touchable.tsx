@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { useInteractionListener } from '@hooks/useInteractionListener';
 import { DISABLED_OPACITY, PRESSED_OPACITY } from '@theme/layout';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -14,11 +15,16 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** A Pressable with the button role and the app's pressed and disabled states. */
-export function Touchable({ style, ...props }: TouchableProps): ReactElement {
+export function Touchable({ style, onPress, ...props }: TouchableProps): ReactElement {
+  const reportInteraction = useInteractionListener();
   return (
     <Pressable
       role="button"
       {...props}
+      onPress={event => {
+        reportInteraction();
+        onPress?.(event);
+      }}
       style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
     />
   );

@@ -94,6 +94,7 @@ export function TransmitBar({ isAlwaysVisible = false }: TransmitBarProps): Reac
         variant={isEnabled ? 'danger' : 'dangerOutline'}
         maxFontScale={MAX_BAR_FONT_SCALE}
         onPress={() => transmit.halt()}
+        style={styles.halt}
       />
     </View>
   );
@@ -104,7 +105,7 @@ const useStyles = createThemedStyles(colors =>
     bar: {
       flexDirection: 'row',
       alignItems: 'center',
-      gap: SPACING.md,
+      gap: 10,
       paddingHorizontal: GUTTER,
       paddingVertical: 6,
       borderTopWidth: 1,
@@ -112,6 +113,7 @@ const useStyles = createThemedStyles(colors =>
       backgroundColor: colors.background,
     },
     onAir: { backgroundColor: colors.transmitTint },
+    halt: { paddingHorizontal: SPACING.md },
     labels: { flex: 1 },
   }),
 );

@@ -4,7 +4,10 @@ import { Keyboard } from 'react-native';
 export function useIsKeyboardVisible(): boolean {
   const [isVisible, setIsVisible] = useState(false);
   useEffect(() => {
+    // iOS reports a change before its animation, Android only afterwards.
     const subscriptions = [
+      Keyboard.addListener('keyboardWillShow', () => setIsVisible(true)),
+      Keyboard.addListener('keyboardWillHide', () => setIsVisible(false)),
       Keyboard.addListener('keyboardDidShow', () => setIsVisible(true)),
       Keyboard.addListener('keyboardDidHide', () => setIsVisible(false)),
     ];

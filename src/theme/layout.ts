@@ -11,3 +11,8 @@ export const WIDE_LAYOUT_MIN_WIDTH = 900;
 export const SHORT_WINDOW_MAX_HEIGHT = 660;
 /** Forms and settings lists stop growing at this width. */
 export const MAX_CONTENT_WIDTH = 640;
+export const CONTENT_COLUMN = {
+  width: '100%',
+  maxWidth: MAX_CONTENT_WIDTH,
+  alignSelf: 'center',
+} as const;

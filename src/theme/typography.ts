@@ -14,3 +14,5 @@ export const MONO_BOLD_FONT = 'JetBrainsMono-Bold';
 export const MAX_FONT_SCALE = 2;
 /** For bars that must leave room for the content between them. */
 export const MAX_BAR_FONT_SCALE = 1.3;
+/** For banners and details that share a narrow row with other content. */
+export const MAX_DETAIL_FONT_SCALE = 1.5;

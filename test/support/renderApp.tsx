@@ -6,9 +6,6 @@ import { createServices } from '@services/createServices';
 import { createTestPlatform } from './createTestPlatform';
 import { storeProfile } from './startServices';
 
-/** React Navigation ends a tab change on a real 32 ms timer, which must run inside `act`. */
-const TAB_TRANSITION_MS = 80;
-
 /** Renders the whole app on a platform of fakes, by default as W9XYZ in EN37 on Station. */
 export async function renderApp({
   platform = createTestPlatform(),
@@ -30,5 +27,6 @@ export async function renderApp({
 
 export async function openTab(user, name) {
   await user.press(screen.getByRole('tab', { name }));
-  await act(() => new Promise(resolve => setTimeout(resolve, TAB_TRANSITION_MS)));
+  // A FlashList on the new tab updates its state in the frame after it mounts.
+  await act(() => new Promise(requestAnimationFrame));
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -47,7 +48,7 @@ export function ClockScreen(): ReactElement {
 
 function CorrectedTime(): ReactElement {
   const source = useStore(useServices().clock.store, state => state.source);
-  const nowMs = useCorrectedTime(1000);
+  const nowMs = useCorrectedTime(1000, useIsFocused());
   return (
     <View accessible style={styles.time}>
       <Text variant="title" isTabular maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>

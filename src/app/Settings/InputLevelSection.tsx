@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -6,6 +5,7 @@ import { useStore } from 'zustand';
 import { Section } from '@components/Section';
 import { Text } from '@components/Text';
 import { useServices } from '@hooks/useServices';
+import { useStoreWhileFocused } from '@hooks/useStoreWhileFocused';
 import { createThemedStyles, useColors } from '@hooks/useTheme';
 import { SPACING } from '@theme/layout';
 import { formatSigned } from '@utils/format';
@@ -40,10 +40,8 @@ const ASSESSMENTS = {
 export function InputLevelSection(): ReactElement {
   const styles = useStyles();
   const { audio, transmit } = useServices();
-  const isFocused = useIsFocused();
-  // The page stays mounted behind other tabs, where it must not render six times a second.
-  const levelDbfs = useStore(audio.levelStore, ({ rmsDbfs }) =>
-    isFocused && rmsDbfs !== null ? Math.round(rmsDbfs) : null,
+  const levelDbfs = useStoreWhileFocused(audio.levelStore, ({ rmsDbfs }) =>
+    rmsDbfs === null ? null : Math.round(rmsDbfs),
   );
   const advice = useStore(audio.levelStore, state => state.advice);
   const isOnAir = useStore(transmit.store, state => state.onAir !== null || state.isTestToneOn);

@@ -7,7 +7,7 @@ import { ListRow } from '@components/ListRow';
 import { ScrollContent } from '@components/ScrollContent';
 import { Text } from '@components/Text';
 import { createThemedStyles } from '@hooks/useTheme';
-import { MAX_CONTENT_WIDTH, SPACING } from '@theme/layout';
+import { CONTENT_COLUMN, SPACING } from '@theme/layout';
 
 import licenseList from './licenses.generated.json';
 import type { SettingsParamList } from './navigation';
@@ -52,9 +52,7 @@ export function LicenseScreen({
 const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
     row: {
-      width: '100%',
-      maxWidth: MAX_CONTENT_WIDTH,
-      alignSelf: 'center',
+      ...CONTENT_COLUMN,
       paddingHorizontal: SPACING.xs,
       borderBottomWidth: StyleSheet.hairlineWidth,
       borderBottomColor: colors.border,

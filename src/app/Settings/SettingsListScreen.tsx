@@ -18,7 +18,7 @@ import { useDeviceNames } from './useDeviceNames';
 
 export function SettingsListScreen(): ReactElement {
   return (
-    <Screen title="Settings">
+    <Screen title="Settings" isColumn>
       <SettingsPage>
         <StationSection />
         <AudioSection />

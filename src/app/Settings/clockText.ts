@@ -10,7 +10,7 @@ export function formatOffset(offsetMs: number): string {
 }
 
 /** `1.8 s fast`, for network time = device time + `networkOffsetMs`. */
-function describeDeviceError(networkOffsetMs: number): string {
+export function describeDeviceError(networkOffsetMs: number): string {
   if (Math.abs(networkOffsetMs) < MIN_REPORTED_OFFSET_MS) {
     return 'on time';
   }

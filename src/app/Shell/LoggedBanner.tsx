@@ -12,10 +12,11 @@ const DISPLAY_DURATION_MS = 30_000;
 export function LoggedBanner({ style }: Pick<BannerProps, 'style'>): ReactElement | null {
   const { clock } = usePlatform();
   const { qso, logbook } = useServices();
-  const contact = useStore(qso.store, state => state.lastLogged);
+  const lastLogged = useStore(qso.store, state => state.lastLogged);
   const isUnsaved = useStore(logbook.store, state =>
-    state.unsavedContacts.some(entry => entry.id === contact?.id),
+    state.unsavedContacts.some(entry => entry.id === lastLogged?.id),
   );
+  const contact = isUnsaved ? null : lastLogged;
 
   useEffect(
     () =>
@@ -23,7 +24,7 @@ export function LoggedBanner({ style }: Pick<BannerProps, 'style'>): ReactElemen
     [clock, contact, qso],
   );
 
-  if (!contact || isUnsaved) {
+  if (!contact) {
     return null;
   }
   const { call, band, mode } = contact.fields;

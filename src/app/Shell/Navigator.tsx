@@ -2,6 +2,7 @@ import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigat
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { Dimensions } from 'react-native';
 
 import { AccountStack } from '@app/Account';
 import { LogStack } from '@app/Log';
@@ -18,6 +19,9 @@ import { useColors, useIsDark } from '@hooks/useTheme';
 import { RootScreenFrame } from './RootScreenFrame';
 import { TabBar } from './TabBar';
 
+/** The shorter side of the smallest tablets. */
+const TABLET_MIN_SIDE = 600;
+
 const RootStack = createNativeStackNavigator<RootStackParamList>();
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -27,6 +31,12 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 
 function renderRootScreen({ children }: { readonly children: ReactNode }): ReactElement {
   return <RootScreenFrame>{children}</RootScreenFrame>;
+}
+
+/** A phone in landscape has no room for decodes between the bars. */
+function getOrientation(): 'portrait_up' | undefined {
+  const { width, height } = Dimensions.get('screen');
+  return Math.min(width, height) < TABLET_MIN_SIDE ? 'portrait_up' : undefined;
 }
 
 function Tabs(): ReactElement {
@@ -66,7 +76,7 @@ export function Navigator(): ReactElement {
   const isOnboarded = useSetting('callsign') !== '';
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <RootStack.Navigator screenOptions={{ headerShown: false }}>
+      <RootStack.Navigator screenOptions={{ headerShown: false, orientation: getOrientation() }}>
         {isOnboarded ? (
           <>
             <RootStack.Screen name="Tabs" component={Tabs} />

@@ -1,8 +1,10 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { Logo } from '@components/Logo';
+import { findCountry } from '@core/country';
+import { InteractionContext } from '@hooks/useInteractionListener';
 import { useServices } from '@hooks/useServices';
 
 import { Navigator } from './Navigator';
@@ -14,13 +16,17 @@ export function RunningApp(): ReactElement {
   const [isStarted, setIsStarted] = useState(false);
 
   useEffect(() => {
-    services.start().then(() => setIsStarted(true), showBoundary);
+    async function startServices(): Promise<void> {
+      await services.start();
+      // The first lookup loads the prefix table. Here it delays no keystroke and no decode.
+      findCountry(services.profile.getProfile().callsign);
+      setIsStarted(true);
+    }
+    startServices().catch(showBoundary);
     return () => services.stop();
   }, [services, showBoundary]);
 
-  function resetWatchdog(): void {
-    services.transmit.recordUserInteraction();
-  }
+  const resetWatchdog = useCallback(() => services.transmit.recordUserInteraction(), [services]);
 
   if (!isStarted) {
     return (
@@ -36,7 +42,9 @@ export function RunningApp(): ReactElement {
       onPointerDown={resetWatchdog}
       style={styles.app}
     >
-      <Navigator />
+      <InteractionContext value={resetWatchdog}>
+        <Navigator />
+      </InteractionContext>
     </KeyboardAvoidingView>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { BannerStack } from '@components/BannerStack';
 import { SPACING } from '@theme/layout';
 
 import { LoggedBanner } from './LoggedBanner';
@@ -10,11 +11,11 @@ import { TransmitNoticeBanner } from './TransmitNoticeBanner';
 /** What the operator must see on any screen. They sit at the bottom, so no decode row moves. */
 export function StationNotices(): ReactElement {
   return (
-    <>
-      <LoggedBanner style={styles.notice} />
-      <TransmitNoticeBanner style={styles.notice} />
+    <BannerStack>
       <ResumePrompt style={styles.notice} />
-    </>
+      <TransmitNoticeBanner style={styles.notice} />
+      <LoggedBanner style={styles.notice} />
+    </BannerStack>
   );
 }
 

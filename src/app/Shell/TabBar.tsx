@@ -10,7 +10,7 @@ import { Touchable } from '@components/Touchable';
 import { TransmitBar } from '@components/TransmitBar';
 import { useIsKeyboardVisible } from '@hooks/useIsKeyboardVisible';
 import { createThemedStyles } from '@hooks/useTheme';
-import { MAX_CONTENT_WIDTH } from '@theme/layout';
+import { CONTENT_COLUMN } from '@theme/layout';
 
 import { StationNotices } from './StationNotices';
 
@@ -50,6 +50,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                 <Touchable
                   key={route.key}
                   role="tab"
+                  accessibilityShowsLargeContentViewer
+                  accessibilityLargeContentTitle={route.name}
                   aria-selected={route === currentRoute}
                   onPress={() => selectTab(route)}
                   style={styles.tab}
@@ -77,7 +79,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
     bar: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.background },
-    tabs: { flexDirection: 'row', width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+    tabs: { ...CONTENT_COLUMN, flexDirection: 'row' },
     tab: { flex: 1, minHeight: 52, alignItems: 'center', justifyContent: 'center', gap: 2 },
   }),
 );

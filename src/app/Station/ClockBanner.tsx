@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { describeDeviceError } from '@app/Settings/clockText';
 import { Banner } from '@components/Banner';
 import { useServices } from '@hooks/useServices';
 
@@ -36,12 +37,11 @@ export function ClockBanner(): ReactElement | null {
     );
   }
   if (warning === 'deviceClock' && networkOffsetMs !== null && !isWarningDismissed) {
-    const errorSec = (Math.abs(networkOffsetMs) / 1000).toFixed(1);
     return (
       <Banner
         kind="warning"
         icon="clock"
-        title={`Your clock is ${errorSec} s ${networkOffsetMs < 0 ? 'fast' : 'slow'}`}
+        title={`Your clock is ${describeDeviceError(networkOffsetMs)}`}
         message="Slots are following the corrected time instead."
         onDismiss={() => setIsWarningDismissed(true)}
       />

@@ -1,8 +1,7 @@
 import { utc } from '@date-fns/utc';
-import { format } from 'date-fns';
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { format } from 'date-fns/format';
+import { type ReactElement, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { Banner } from '@components/Banner';
 import { Chip } from '@components/Chip';
@@ -16,8 +15,10 @@ import { findBandName } from '@core/band';
 import { filterHistory } from '@core/decodeHistory';
 import { useSetting } from '@hooks/useProfile';
 import { useServices } from '@hooks/useServices';
+import { useStoreWhileFocused } from '@hooks/useStoreWhileFocused';
 import { HISTORY_DECODE_LIMIT } from '@services/station/HistoryService';
 import { GUTTER, SPACING } from '@theme/layout';
+import { MAX_BAR_FONT_SCALE } from '@theme/typography';
 import { formatBand, formatInteger } from '@utils/format';
 
 import { RowList } from './DecodeTable/RowList';
@@ -36,22 +37,23 @@ function formatSlotTitle(slot: TableSlot): string {
 
 export function HistoryScreen(): ReactElement {
   const { history } = useServices();
-  const { decodes, isLoading, problem } = useStore(history.store);
+  const { decodes, isLoading, problem } = useStoreWhileFocused(history.store, state => state);
   const myCall = useSetting('callsign');
   const [callsign, setCallsign] = useState('');
   const [isCqOnly, setIsCqOnly] = useState(false);
   const [isClearRequested, setIsClearRequested] = useState(false);
-  const { displayed, touchHandlers, onScroll, resetScroll } = useRowFreeze(decodes);
+  const { displayed, touchHandlers, listRef, onScroll, showLatest } = useRowFreeze(decodes);
 
   const searchedCallsign = useDeferredValue(callsign);
   const rows = useMemo(() => {
     const slots = filterHistory(displayed, { callsign: searchedCallsign, isCqOnly });
     return createTableRows(slots, 'all', myCall);
   }, [displayed, isCqOnly, myCall, searchedCallsign]);
+  useEffect(showLatest, [isCqOnly, searchedCallsign, showLatest]);
 
   function clearHistory(): void {
     setIsClearRequested(false);
-    resetScroll();
+    showLatest();
     void history.clear();
   }
 
@@ -76,7 +78,9 @@ export function HistoryScreen(): ReactElement {
         />
       );
     }
-    return <RowList rows={rows} formatSlotTitle={formatSlotTitle} onScroll={onScroll} />;
+    return (
+      <RowList ref={listRef} rows={rows} formatSlotTitle={formatSlotTitle} onScroll={onScroll} />
+    );
   }
 
   return (
@@ -96,7 +100,12 @@ export function HistoryScreen(): ReactElement {
             isSelected={isCqOnly}
             onPress={() => setIsCqOnly(!isCqOnly)}
           />
-          <Text variant="caption" color="textSecondary" style={styles.limit}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.limit}
+          >
             Keeps the last {formatInteger(HISTORY_DECODE_LIMIT)} decodes
           </Text>
           <IconButton

@@ -24,11 +24,14 @@ export function StationScreen({ navigation }: StationScreenProps): ReactElement 
   return (
     <Screen>
       <StationHeader />
-      <StationBanners />
-      <AutomationBanner />
-      <BandHopStatus />
       <View style={[styles.panels, isWide && styles.widePanels]}>
-        <DecodeTable onOpenHistory={() => navigation.navigate('History')} />
+        {/* With the keyboard open, this panel gives up its height to the contact card. */}
+        <View style={styles.mainPanel}>
+          <StationBanners />
+          <AutomationBanner />
+          <BandHopStatus />
+          <DecodeTable onOpenHistory={() => navigation.navigate('History')} />
+        </View>
         <View style={isWide && styles.sidePanel}>
           {isWide && <WaterfallPanel />}
           <ContactCard />
@@ -47,6 +50,7 @@ const useStyles = createThemedStyles(colors =>
       borderTopWidth: 1,
       borderTopColor: colors.border,
     },
+    mainPanel: { flex: 1, overflow: 'hidden' },
     sidePanel: { flex: 1.2, borderLeftWidth: 1, borderLeftColor: colors.border },
   }),
 );

@@ -13,7 +13,8 @@ const FONT_SIZE = 11;
 const CHARACTER_WIDTH = 0.6 * FONT_SIZE;
 const LABEL_HEIGHT = 16;
 const LANE_HEIGHT = 22;
-const FIRST_LANE_BOTTOM = SPACING.md;
+/** Above the slot's time. */
+const FIRST_LANE_BOTTOM = 20;
 const MAX_LANE_COUNT = 4;
 
 const KIND_PREFIXES: Record<LabelKind, string> = { toMe: '» ', cq: 'CQ ', other: '' };

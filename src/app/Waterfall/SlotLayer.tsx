@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
   },
   time: {
     position: 'absolute',
-    top: LAYER_HEIGHT + 2,
+    bottom: 2,
     left: 2,
     overflow: 'hidden',
     paddingHorizontal: SPACING.xs,

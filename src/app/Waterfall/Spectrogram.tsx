@@ -1,12 +1,12 @@
 import { type ReactElement, useEffect, useMemo } from 'react';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
-import { useStore } from 'zustand';
 
 import { createPalette } from '@core/waterfall/colorRamp';
 import { encodePalette } from '@core/waterfall/pngStrip';
 import { ROWS_PER_STRIP } from '@core/waterfall/StripBuffer';
 import { useSetting } from '@hooks/useProfile';
 import { useServices } from '@hooks/useServices';
+import { useStoreWhileFocused } from '@hooks/useStoreWhileFocused';
 import { SPECTRUM_ROW_INTERVAL_MS } from '@modem/worker/protocol';
 
 import { ROW_HEIGHT, SlotLayer } from './SlotLayer';
@@ -25,7 +25,7 @@ interface SpectrogramProps {
 
 /** The scrolling spectrum. New strips are mounted above the top edge and scrolled in. */
 export function Spectrogram({ width, height }: SpectrogramProps): ReactElement {
-  const slots = useStore(useServices().waterfall.store, state => state.slots);
+  const slots = useStoreWhileFocused(useServices().waterfall.store, state => state.slots);
   const contrast = useSetting('waterfallContrast');
   const paletteBase64 = useMemo(() => encodePalette(createPalette(contrast)), [contrast]);
 
@@ -46,10 +46,9 @@ export function Spectrogram({ width, height }: SpectrogramProps): ReactElement {
   );
   const labeledSlots = slots.filter(slot => slot.decodes.length > 0).slice(0, LABELED_SLOT_COUNT);
 
-  // Oldest first, because a slot's time is drawn over the slot before it.
   return (
     <>
-      {visibleSlots.reverse().map(slot => (
+      {visibleSlots.map(slot => (
         <SlotLayer
           key={slot.firstRowIndex}
           slot={slot}

@@ -6,6 +6,7 @@ import { IconButton } from '@components/IconButton';
 import { Stepper } from '@components/Stepper';
 import { Text } from '@components/Text';
 import { MAX_RX_FREQ_HZ, MAX_TX_FREQ_HZ, MIN_TX_FREQ_HZ } from '@core/profile';
+import { useAnnouncement } from '@hooks/useAnnouncement';
 import { usePlatform } from '@hooks/usePlatform';
 import { useSetting } from '@hooks/useProfile';
 import { useServices } from '@hooks/useServices';
@@ -48,6 +49,7 @@ function AdjustmentRow(): ReactElement {
         maximum={MAX_RX_FREQ_HZ}
         step={FREQ_STEP_HZ}
         onChange={freqHz => waterfall.setRxFreq(freqHz)}
+        style={styles.stepper}
       />
       <Stepper
         label="contrast"
@@ -56,6 +58,7 @@ function AdjustmentRow(): ReactElement {
         minimum={1}
         maximum={10}
         onChange={waterfallContrast => void profile.update({ waterfallContrast })}
+        style={styles.stepper}
       />
     </View>
   );
@@ -74,6 +77,8 @@ export function WaterfallControls(): ReactElement {
   const search = lastSearch?.txFreqHz === txFreqHz ? lastSearch : null;
   const isClear = search?.outcome === 'moved' || search?.outcome === 'alreadyClear';
   const resultColor = isClear ? 'accent' : 'mention';
+  const resultText = search ? describeSearch(search) : undefined;
+  useAnnouncement(resultText);
 
   return (
     <View style={styles.controls}>
@@ -88,6 +93,7 @@ export function WaterfallControls(): ReactElement {
           maximum={MAX_TX_FREQ_HZ}
           step={FREQ_STEP_HZ}
           onChange={freqHz => waterfall.setTxFreq(freqHz)}
+          style={styles.stepper}
         />
         <Button
           label="Find clear"
@@ -112,7 +118,7 @@ export function WaterfallControls(): ReactElement {
         aria-live="polite"
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       >
-        {search ? describeSearch(search) : 'Tap to set transmit. Press and hold to set receive.'}
+        {resultText ?? 'Tap to set transmit. Press and hold to set receive.'}
       </Text>
     </View>
   );
@@ -128,6 +134,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  adjustments: { flexWrap: 'wrap', justifyContent: 'space-between' },
-  findClear: { flex: 1, paddingHorizontal: SPACING.xs },
+  adjustments: { flexWrap: 'wrap' },
+  stepper: { flexGrow: 1 },
+  findClear: { flex: 2, paddingHorizontal: SPACING.xs },
 });

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
 import { useServices } from '@hooks/useServices';
@@ -7,13 +7,12 @@ import { WATERFALL_COLORS } from '@theme/waterfallColors';
 
 import { FrequencyMarkers } from './FrequencyMarkers';
 import { FrequencyScale } from './FrequencyScale';
-import { ReceiveStatus } from './ReceiveStatus';
 import { Spectrogram } from './Spectrogram';
 import { TuningSurface } from './TuningSurface';
 import { WaterfallControls } from './WaterfallControls';
 
-/** The waterfall with its scale and controls. It fills its parent. */
-export function WaterfallPanel(): ReactElement {
+/** The waterfall with its scale and controls. It fills its parent; `children` overlay the spectrum. */
+export function WaterfallPanel({ children }: { readonly children?: ReactNode }): ReactElement {
   const { waterfall } = useServices();
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   useFocusEffect(useCallback(() => waterfall.attachView(), [waterfall]));
@@ -38,7 +37,7 @@ export function WaterfallPanel(): ReactElement {
             <TuningSurface width={width} />
           </>
         )}
-        <ReceiveStatus />
+        {children}
       </View>
       <WaterfallControls />
     </View>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Screen } from '@components/Screen';
 import { StationHeader } from '@components/StationHeader';
 
+import { ReceiveStatus } from './ReceiveStatus';
 import { WaterfallPanel } from './WaterfallPanel';
 
 export { WaterfallPanel };
@@ -11,7 +12,9 @@ export function WaterfallScreen(): ReactElement {
   return (
     <Screen>
       <StationHeader />
-      <WaterfallPanel />
+      <WaterfallPanel>
+        <ReceiveStatus />
+      </WaterfallPanel>
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { App } from '@app/index';
 import { createTestPlatform } from '@test/support/createTestPlatform';
@@ -13,7 +14,30 @@ test('a touch anywhere restarts the watchdog', async () => {
   fireEvent(screen.getByRole('tab', { name: 'Map' }), 'touchStart');
   await station.advance(45_000);
 
-  expect(screen.getByRole('switch', { name: 'TX Enable' })).toBeChecked();
+  expect(screen.getByText('Watchdog in 0:15')).toBeOnTheScreen();
+});
+
+test('a press without a touch, as from a screen reader, restarts the watchdog', async () => {
+  const { station } = await renderStation({ profile: { watchdogMin: 1 } });
+  await enableTransmit();
+  await station.advance(45_000);
+
+  fireEvent.press(screen.getByRole('radio', { name: 'To me' }));
+  await station.advance(45_000);
+
+  expect(screen.getByText('Watchdog in 0:15')).toBeOnTheScreen();
+});
+
+test('VoiceOver is told when the watchdog stops TX', async () => {
+  const { station, user } = await renderStation({ profile: { watchdogMin: 1 } });
+  await enableTransmit();
+  await user.press(screen.getByRole('button', { name: 'CQ' }));
+
+  await station.advance(61_000);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'The watchdog stopped TX',
+  );
 });
 
 describe('after a rendering error during TX', () => {

@@ -87,11 +87,11 @@ test('labels a slot with its time and a decoded station with its callsign', asyn
   expect(screen.queryByText('Waiting for audio')).toBeNull();
 });
 
-test('explains an interruption and links to the audio settings', async () => {
+test('explains an interruption and offers to listen again', async () => {
   const { user, platform } = await openWaterfall();
 
   await act(async () => platform.audioDevices.emit('interruptionBegan'));
-  await user.press(screen.getByRole('button', { name: 'Audio settings' }));
+  await user.press(screen.getByRole('button', { name: 'Listen' }));
 
-  expect(screen.getByRole('button', { name: 'Listen' })).toBeOnTheScreen();
+  expect(screen.queryByText('Another app is using the audio')).toBeNull();
 });

@@ -5,11 +5,14 @@ import { useStore } from 'zustand';
 import { Text } from '@components/Text';
 import { getDistanceKm } from '@core/grid';
 import { isInProgress } from '@core/qso/contact';
+import { getSlotDurationMs } from '@core/slot';
+import { useCorrectedTime } from '@hooks/useCorrectedTime';
 import { useSetting } from '@hooks/useProfile';
 import { useServices } from '@hooks/useServices';
+import type { Transmission } from '@services/station/transmitTypes';
 import { SPACING } from '@theme/layout';
 import { MAX_BAR_FONT_SCALE } from '@theme/typography';
-import { formatDistance } from '@utils/format';
+import { formatDistance, formatUtcTime } from '@utils/format';
 
 import { formatContactState } from './contactLabels';
 
@@ -30,7 +33,7 @@ export function ContactTitle(): ReactElement {
           {state}
         </Text>
         {!isCalling && (
-          <Text {...DETAIL_PROPS} style={styles.flexible}>
+          <Text {...DETAIL_PROPS} numberOfLines={2} style={styles.flexible}>
             Tap a decode to answer, or call CQ.
           </Text>
         )}
@@ -41,11 +44,11 @@ export function ContactTitle(): ReactElement {
   const distanceKm = qso.partnerGrid ? getDistanceKm(myGrid, qso.partnerGrid) : null;
   const location = distanceKm === null ? '' : `${qso.partnerGrid} · ${formatDistance(distanceKm)}`;
   return (
-    <View style={styles.line}>
+    <View style={[styles.line, styles.wrapping]}>
       <Text {...TEXT_PROPS} isMono isBold>
         {qso.partnerCall}
       </Text>
-      <Text {...DETAIL_PROPS} style={styles.flexible}>
+      <Text {...DETAIL_PROPS} style={styles.location}>
         {location}
       </Text>
       <Text
@@ -54,7 +57,6 @@ export function ContactTitle(): ReactElement {
         color={qso.state === 'Abandoned' ? 'textSecondary' : 'accent'}
         isBold
         isTabular
-        style={styles.state}
       >
         {state}
       </Text>
@@ -62,16 +64,26 @@ export function ContactTitle(): ReactElement {
   );
 }
 
+/** A looped message can wait for a slot after the next one of its parity. */
+function describeSlot(
+  { parity, slotStartMs }: Pick<Transmission, 'parity' | 'slotStartMs'>,
+  nextSlotLimitMs: number,
+): string {
+  return slotStartMs > nextSlotLimitMs ? `At ${formatUtcTime(slotStartMs)}` : `Next ${parity} slot`;
+}
+
 /** The message for our next slot, or else the one on the air. */
 export function QueuedMessage(): ReactElement | null {
   const { transmit } = useServices();
   const queued = useStore(transmit.store, state => state.queued);
   const onAir = useStore(transmit.store, state => state.onAir);
+  const slotDurationMs = getSlotDurationMs(useSetting('defaultMode'));
+  const nowMs = useCorrectedTime(slotDurationMs, queued !== null);
   const message = queued ?? onAir;
   if (!message) {
     return null;
   }
-  const label = queued ? `Next ${queued.parity} slot` : 'On air';
+  const label = queued ? describeSlot(queued, nowMs + 2 * slotDurationMs) : 'On air';
   return (
     <View
       accessible
@@ -96,14 +108,14 @@ export function ContactHint(): ReactElement | null {
 
   if (isWaitingForTx) {
     return (
-      <Text {...DETAIL_PROPS} color="mention">
+      <Text {...DETAIL_PROPS} numberOfLines={2} color="mention">
         Turn on TX Enable to send it.
       </Text>
     );
   }
   if (contact?.partnerWorkingCall && isInProgress(contact)) {
     return (
-      <Text {...DETAIL_PROPS} color="mention">
+      <Text {...DETAIL_PROPS} numberOfLines={2} color="mention">
         {contact.partnerCall} is working {contact.partnerWorkingCall}.
       </Text>
     );
@@ -115,5 +127,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'baseline', columnGap: SPACING.sm },
   wrapping: { flexWrap: 'wrap' },
   flexible: { flex: 1 },
-  state: { flexShrink: 1 },
+  location: { flexGrow: 1 },
 });

@@ -6,6 +6,7 @@ import { Text } from '@components/Text';
 import { TextField } from '@components/TextField';
 import { useServices } from '@hooks/useServices';
 import { MAX_FREE_TEXT_LENGTH } from '@modem/message';
+import { MAX_BAR_FONT_SCALE } from '@theme/typography';
 import { formatFreeTextRefusal } from '@utils/formatRefusal';
 
 export function FreeTextField(): ReactElement {
@@ -40,12 +41,18 @@ export function FreeTextField(): ReactElement {
       maxLength={MAX_FREE_TEXT_LENGTH}
       autoCapitalize="characters"
       autoComplete="off"
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       returnKeyType="send"
       onChangeText={changeText}
       onSubmitEditing={sendText}
       trailing={
         <>
-          <Text variant="caption" color="textSecondary" isTabular>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            isTabular
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {text.length}/{MAX_FREE_TEXT_LENGTH}
           </Text>
           <IconButton

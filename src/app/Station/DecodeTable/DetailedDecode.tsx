@@ -7,6 +7,7 @@ import { Text } from '@components/Text';
 import { WorkedBadge } from '@components/WorkedBadge';
 import { createThemedStyles } from '@hooks/useTheme';
 import { GUTTER, SPACING } from '@theme/layout';
+import { MAX_DETAIL_FONT_SCALE } from '@theme/typography';
 import { formatSigned, formatUtcTime } from '@utils/format';
 
 import { MessageText } from './MessageText';
@@ -14,6 +15,11 @@ import type { DecodeDetails } from './useDecodeDetails';
 
 const SIGNAL_BAR_MIN_DB = -26;
 const SIGNAL_BAR_RANGE_DB = 34;
+const DETAIL_PROPS = {
+  variant: 'caption',
+  color: 'textSecondary',
+  maxFontSizeMultiplier: MAX_DETAIL_FONT_SCALE,
+} as const;
 
 export interface DecodeContentProps {
   readonly decode: Decode;
@@ -29,7 +35,7 @@ export function DetailedDecode({ decode, details }: DecodeContentProps): ReactEl
   return (
     <View style={styles.content}>
       <View style={styles.signal}>
-        <Text variant="control" isBold isTabular>
+        <Text variant="control" isBold isTabular maxFontSizeMultiplier={MAX_DETAIL_FONT_SCALE}>
           {formatSigned(decode.snrDb)}
         </Text>
         <View style={styles.track}>
@@ -49,11 +55,11 @@ export function DetailedDecode({ decode, details }: DecodeContentProps): ReactEl
           {relation !== 'toMe' && mark && <WorkedBadge mark={mark} />}
         </View>
         <View style={[styles.line, styles.detailLine]}>
-          <Text variant="caption" color="textSecondary" isTabular style={styles.timing}>
+          <Text {...DETAIL_PROPS} isTabular style={styles.timing}>
             {formatUtcTime(decode.slotStartMs)} · {formatSigned(decode.dtSec, 1)} s ·{' '}
             {decode.freqHz} Hz
           </Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.origin}>
+          <Text {...DETAIL_PROPS} numberOfLines={1} style={styles.origin}>
             {[distance, country].filter(Boolean).join(' · ')}
           </Text>
         </View>
@@ -77,10 +83,17 @@ const useStyles = createThemedStyles(colors =>
     track: { width: 30, height: 3, borderRadius: 2, backgroundColor: colors.surfaceElevated },
     bar: { height: 3, borderRadius: 2, backgroundColor: colors.accent },
     lines: { flex: 1, gap: 2 },
-    line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-    detailLine: { gap: SPACING.sm },
-    message: { flex: 1 },
+    // Badges and the origin move to a line of their own rather than break a callsign.
+    line: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'flex-end',
+      columnGap: SPACING.xs,
+    },
+    detailLine: { justifyContent: 'flex-start', columnGap: SPACING.sm },
+    message: { flexGrow: 1, flexShrink: 1 },
     timing: { flexShrink: 1 },
-    origin: { flex: 1, textAlign: 'right' },
+    origin: { flex: 1, minWidth: 80, textAlign: 'right' },
   }),
 );

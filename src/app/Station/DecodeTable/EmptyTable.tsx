@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { Button } from '@components/Button';
+import { useCaptureProblem } from '@components/CaptureBanner';
 import { EmptyState } from '@components/EmptyState';
 import { useServices } from '@hooks/useServices';
 
@@ -17,20 +18,20 @@ interface EmptyTableProps {
 
 export function EmptyTable({ filter }: EmptyTableProps): ReactElement {
   const { audio, audioRoutes } = useServices();
-  const hasPermission = useStore(audio.store, state => state.permission !== 'denied');
+  const captureProblem = useCaptureProblem();
   const inputName = useStore(audioRoutes.store, state => state.activeInput?.name ?? 'System input');
   const level = useStore(audio.levelStore, ({ rmsDbfs, advice }) =>
     rmsDbfs === null ? null : (advice ?? 'good'),
   );
   const openSettings = useOpenSettings();
 
-  if (!hasPermission) {
+  if (captureProblem) {
     return (
       <EmptyState
         icon="microphoneOff"
         tone="neutral"
         title="Not receiving"
-        message="Allow the microphone in your system settings, then come back."
+        message="Decodes appear once Faintwave can hear your radio."
       />
     );
   }

@@ -5,7 +5,15 @@ import { Text } from '@components/Text';
 import { createThemedStyles } from '@hooks/useTheme';
 import type { Transmission } from '@services/station/transmitTypes';
 import { GUTTER, SPACING } from '@theme/layout';
+import { MAX_BAR_FONT_SCALE } from '@theme/typography';
 import { formatCount, formatUtcTime } from '@utils/format';
+
+const CAPTION_PROPS = {
+  variant: 'caption',
+  color: 'textSecondary',
+  isTabular: true,
+  maxFontSizeMultiplier: MAX_BAR_FONT_SCALE,
+} as const;
 
 interface SlotHeaderProps {
   readonly title: string;
@@ -16,12 +24,10 @@ export function SlotHeader({ title, decodeCount }: SlotHeaderProps): ReactElemen
   const styles = useStyles();
   return (
     <View style={[styles.row, styles.slot]}>
-      <Text role="heading" variant="caption" color="textSecondary" isTabular style={styles.main}>
+      <Text role="heading" {...CAPTION_PROPS} style={styles.main}>
         {title}
       </Text>
-      <Text variant="caption" color="textSecondary" isTabular>
-        {formatCount(decodeCount, 'decode')}
-      </Text>
+      <Text {...CAPTION_PROPS}>{formatCount(decodeCount, 'decode')}</Text>
     </View>
   );
 }
@@ -39,15 +45,13 @@ export function TransmissionRow({ transmission }: TransmissionRowProps): ReactEl
       aria-label={`Sent ${transmission.text}, ${time}`}
       style={[styles.row, styles.transmission]}
     >
-      <Text variant="caption" color="transmit" isBold style={styles.marker}>
+      <Text {...CAPTION_PROPS} color="transmit" isBold style={styles.marker}>
         TX
       </Text>
       <Text variant="control" isMono style={styles.main}>
         {transmission.text}
       </Text>
-      <Text variant="caption" color="textSecondary" isTabular>
-        {time}
-      </Text>
+      <Text {...CAPTION_PROPS}>{time}</Text>
     </View>
   );
 }

@@ -1,13 +1,13 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import type { Decode } from '@appTypes/Decode';
 import { Button } from '@components/Button';
 import { useSetting } from '@hooks/useProfile';
 import { useServices } from '@hooks/useServices';
+import { useStoreWhileFocused } from '@hooks/useStoreWhileFocused';
 import { RADIUS, SPACING } from '@theme/layout';
+import { MAX_BAR_FONT_SCALE } from '@theme/typography';
 import { formatCount, formatUtcTime, PARITY_LABELS } from '@utils/format';
 
 import { EmptyTable } from './EmptyTable';
@@ -18,7 +18,6 @@ import {
   createTableRows,
   type DecodeFilter,
   findNewDecodes,
-  type TableRow,
   type TableSlot,
 } from './tableRows';
 import { useRowFreeze } from './useRowFreeze';
@@ -39,10 +38,12 @@ interface DecodeTableProps {
 export function DecodeTable({ onOpenHistory }: DecodeTableProps): ReactElement {
   const { receive, qso } = useServices();
   const myCall = useSetting('callsign');
-  const slots = useStore(receive.store, state => state.slots);
+  const mode = useSetting('defaultMode');
+  const dialFreqHz = useSetting('dialFreqHz');
+  const slots = useStoreWhileFocused(receive.store, state => state.slots);
   const [filter, setFilter] = useState<DecodeFilter>('all');
-  const listRef = useRef<FlashListRef<TableRow>>(null);
-  const { displayed, isScrolled, touchHandlers, onScroll, resetScroll } = useRowFreeze(slots);
+  const { displayed, isScrolled, touchHandlers, listRef, onScroll, showLatest } =
+    useRowFreeze(slots);
 
   const rows = useMemo(
     () => createTableRows(displayed, filter, myCall),
@@ -50,11 +51,6 @@ export function DecodeTable({ onOpenHistory }: DecodeTableProps): ReactElement {
   );
   const latestDecodes = slots.find(slot => slot.decodes.length > 0)?.decodes ?? [];
   const newCounts = countDecodes(isScrolled ? findNewDecodes(slots, displayed) : [], myCall);
-
-  const showLatest = useCallback(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-    resetScroll();
-  }, [resetScroll]);
 
   const answerDecode = useCallback(
     (decode: Decode) => {
@@ -65,8 +61,7 @@ export function DecodeTable({ onOpenHistory }: DecodeTableProps): ReactElement {
   );
 
   // A change of band or mode empties `slots`; the frozen rows of the old one must go too.
-  const isEmpty = slots.length === 0;
-  useEffect(showLatest, [filter, isEmpty, showLatest]);
+  useEffect(showLatest, [dialFreqHz, filter, mode, showLatest]);
 
   return (
     <View style={styles.table}>
@@ -78,7 +73,7 @@ export function DecodeTable({ onOpenHistory }: DecodeTableProps): ReactElement {
       />
       <View style={styles.table} {...touchHandlers}>
         {rows.length === 0 ? (
-          <EmptyTable filter={isEmpty ? 'all' : filter} />
+          <EmptyTable filter={slots.length === 0 ? 'all' : filter} />
         ) : (
           <RowList
             ref={listRef}
@@ -93,6 +88,7 @@ export function DecodeTable({ onOpenHistory }: DecodeTableProps): ReactElement {
         <Button
           label={formatNewDecodes(newCounts)}
           icon="chevronUp"
+          maxFontScale={MAX_BAR_FONT_SCALE}
           onPress={showLatest}
           style={styles.newDecodes}
         />

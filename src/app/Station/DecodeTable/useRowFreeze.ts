@@ -1,5 +1,8 @@
-import { useCallback, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type RefObject, useCallback, useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent, ViewProps } from 'react-native';
+
+import type { TableRow } from './tableRows';
 
 /** A list that is scrolled less than this far counts as being at its top. */
 const TOP_TOLERANCE = 8;
@@ -10,9 +13,10 @@ interface RowFreeze<Value> {
   readonly isScrolled: boolean;
   /** For a view around the list. */
   readonly touchHandlers: ViewProps;
+  readonly listRef: RefObject<FlashListRef<TableRow> | null>;
   onScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void;
-  /** Ends a freeze that scrolling began. */
-  resetScroll(): void;
+  /** Scrolls to the top, which ends a freeze that scrolling began. */
+  showLatest(): void;
 }
 
 /** Holds a list's content still while a finger is on the list or it is scrolled back. */
@@ -25,7 +29,11 @@ export function useRowFreeze<Value>(value: Value): RowFreeze<Value> {
     setFrozenValue(value);
   }
 
-  const resetScroll = useCallback(() => setIsScrolled(false), []);
+  const listRef = useRef<FlashListRef<TableRow>>(null);
+  const showLatest = useCallback(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    setIsScrolled(false);
+  }, []);
   const beginTouch = (): void => setIsTouched(true);
   const endTouch = (): void => setIsTouched(false);
   return {
@@ -40,6 +48,7 @@ export function useRowFreeze<Value>(value: Value): RowFreeze<Value> {
       onPointerLeave: endTouch,
     },
     onScroll: event => setIsScrolled(event.nativeEvent.contentOffset.y > TOP_TOLERANCE),
-    resetScroll,
+    listRef,
+    showLatest,
   };
 }

@@ -1,0 +1,11 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
+
+/** Has VoiceOver read `text` whenever it changes. iOS ignores `aria-live`, which does so elsewhere. */
+export function useAnnouncement(text: string | undefined): void {
+  useEffect(() => {
+    if (text && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(text);
+    }
+  }, [text]);
+}
