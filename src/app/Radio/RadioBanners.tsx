@@ -2,21 +2,26 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useOpenSettings } from '@app/Station/useOpenSettings';
-import { Banner } from '@components/Banner';
+import { Banner, type BannerProps } from '@components/Banner';
 import { findRadioBlocker } from '@core/radio/status';
 import { useServices } from '@hooks/useServices';
 
 import { describeBlocker, describeNotice, LINK_FAILURES } from './radioText';
 import { useRadioLink, useRadioSettings } from './useRadio';
 
-export function RadioNoticeBanner(): ReactElement | null {
+export function RadioNoticeBanner({ style }: Pick<BannerProps, 'style'>): ReactElement | null {
   const { radio } = useServices();
   const notice = useStore(radio.store, state => state.notice);
   if (!notice) {
     return null;
   }
   return (
-    <Banner kind="error" {...describeNotice(notice)} onDismiss={() => radio.dismissNotice()} />
+    <Banner
+      kind="error"
+      {...describeNotice(notice)}
+      onDismiss={() => radio.dismissNotice()}
+      style={style}
+    />
   );
 }
 
@@ -39,7 +44,6 @@ export function RadioBanners(): ReactElement {
   const openSettings = useOpenSettings();
   return (
     <>
-      <RadioNoticeBanner />
       {link.state === 'failed' && (
         <Banner
           kind="error"

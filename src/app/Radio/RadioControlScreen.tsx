@@ -13,7 +13,7 @@ import { formatMHz } from '@utils/format';
 import { AddressField } from './AddressField';
 import { PortSheet } from './PortSheet';
 import { PttSection } from './PttSection';
-import { RadioBlockerBanner, RadioNoticeBanner } from './RadioBanners';
+import { RadioBlockerBanner } from './RadioBanners';
 import { RadioPage } from './RadioPage';
 import { LINK_FAILURES } from './radioText';
 import { useRadioLink, useRadioSettings } from './useRadio';
@@ -66,7 +66,6 @@ export function RadioControlScreen(): ReactElement {
 
   return (
     <RadioPage>
-      <RadioNoticeBanner />
       <LinkBanner />
       <RadioBlockerBanner />
       <Section title="Connection">

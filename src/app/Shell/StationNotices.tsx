@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { RadioNoticeBanner } from '@app/Radio/RadioBanners';
 import { BannerStack } from '@components/BannerStack';
 import { SPACING } from '@theme/layout';
 
@@ -12,6 +13,7 @@ import { TransmitNoticeBanner } from './TransmitNoticeBanner';
 export function StationNotices(): ReactElement {
   return (
     <BannerStack>
+      <RadioNoticeBanner style={styles.notice} />
       <ResumePrompt style={styles.notice} />
       <TransmitNoticeBanner style={styles.notice} />
       <LoggedBanner style={styles.notice} />

@@ -91,3 +91,19 @@ test('the system audio switch selects the loopback', async () => {
 
   expect(loopbackInput.isCapturing).toBe(true);
 });
+
+test('a cable pulled on air is reported on the open tab', async () => {
+  const app = await openSettings();
+  await connectRadio(app);
+  await openTab(app.user, 'Log');
+  await act(async () => {
+    app.services.transmit.setEnabled(true);
+    app.services.transmit.startTestTone();
+  });
+  await app.advance(1000);
+
+  app.serial.setPluggedIn(false);
+  await app.advance(EXCHANGE_MS);
+
+  expect(screen.getByText('Your radio may still be transmitting')).toBeOnTheScreen();
+});
