@@ -39,7 +39,8 @@ const TEST_TONE_DURATION_MS = 10_000;
 
 /** Decides whether the station may transmit. Nothing reaches the audio output but through it. */
 export class TransmitService implements Service {
-  readonly events = mitt<{ started: Transmission }>();
+  /** `halted` is emitted even if TX Enable was already off. */
+  readonly events = mitt<{ started: Transmission; halted: undefined }>();
   readonly store = createStore<TransmitState>(() => ({
     isEnabled: false,
     blocker: null,
@@ -125,6 +126,7 @@ export class TransmitService implements Service {
   /** Stops the audio at once. Nothing more is sent until TX is enabled again. */
   halt(): void {
     this.setEnabled(false);
+    this.events.emit('halted');
   }
 
   dismissNotice(): void {
