@@ -1,4 +1,5 @@
-import { useMemo, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
 
 import {
   createGridLocator,
@@ -28,6 +29,7 @@ interface MapStations {
 
 export function useMapStations(homeGrid: string): MapStations {
   const { decodedStations, presence } = useServices();
+  useFocusEffect(useCallback(() => presence.observeLayers(), [presence]));
   const decoded = useStoreWhileFocused(decodedStations.store).stations;
   const { heard, online, onlineCount, status } = useStoreWhileFocused(presence.store);
   const [isVisible, setIsVisible] = useState({ decoded: true, heard: true, online: true });

@@ -36,12 +36,13 @@ interface Dependencies {
 interface Activity {
   readonly call: string;
   readonly grid: string;
-  readonly connection: LiveConnection;
+  /** null while nothing observes the layers. */
+  connection: LiveConnection | null;
   cancelHeartbeat?: CancelTimer;
   hasHeartbeatFailed?: boolean;
 }
 
-/** While presence is on, shows this station as online and keeps the two layers current. */
+/** While presence is on, shows this station as online and keeps observed layers current. */
 export class PresenceService implements Service {
   readonly store = createStore<PresenceState>(() => ({ ...EMPTY_LAYERS, status: 'off' }));
   private subscriptions: Unsubscribe[] = [];
@@ -50,6 +51,7 @@ export class PresenceService implements Service {
   /** Presence writes are sequential, so that a slow heartbeat cannot follow a removal. */
   private lastWrite: Promise<unknown> = Promise.resolve();
   private isRemovalDue = false;
+  private observerCount = 0;
 
   constructor(private readonly dependencies: Dependencies) {}
 
@@ -77,6 +79,16 @@ export class PresenceService implements Service {
     this.subscriptions.forEach(unsubscribe => unsubscribe());
     this.cancelExpiry?.();
     this.endActivity();
+  }
+
+  /** Keeps the layers current until unsubscribed. Live updates can arrive every second. */
+  observeLayers(): Unsubscribe {
+    this.observerCount++;
+    this.updateConnection();
+    return () => {
+      this.observerCount--;
+      this.updateConnection();
+    };
   }
 
   /** Returns why presence cannot run, or null if it can. */
@@ -109,25 +121,40 @@ export class PresenceService implements Service {
   }
 
   private beginActivity(call: string, grid: string): void {
-    const { platform, api, account } = this.dependencies;
-    const connection = new LiveConnection({
-      api,
-      account,
-      clock: platform.clock,
-      getRandom: platform.getRandom,
-      call,
-      onMessage: message => this.applyMessage(activity, message),
-      onDisconnect: () => void this.pollLayers(activity),
-    });
-    const activity: Activity = { call, grid, connection };
-    this.activity = activity;
+    this.activity = { call, grid, connection: null };
     this.store.setState({ status: 'connecting' });
-    connection.open();
-    void this.sendHeartbeat(activity);
+    this.updateConnection();
+    void this.sendHeartbeat(this.activity);
+  }
+
+  private updateConnection(): void {
+    const { platform, api, account } = this.dependencies;
+    const { activity } = this;
+    if (!activity) {
+      return;
+    }
+    if (this.observerCount === 0) {
+      activity.connection?.close();
+      activity.connection = null;
+      return;
+    }
+    if (!activity.connection) {
+      this.store.setState({ status: 'connecting' });
+      activity.connection = new LiveConnection({
+        api,
+        account,
+        clock: platform.clock,
+        getRandom: platform.getRandom,
+        call: activity.call,
+        onMessage: message => this.applyMessage(activity, message),
+        onDisconnect: () => void this.pollLayers(activity),
+      });
+      activity.connection.open();
+    }
   }
 
   private endActivity(): void {
-    this.activity?.connection.close();
+    this.activity?.connection?.close();
     this.activity?.cancelHeartbeat?.();
     this.activity = null;
   }
@@ -179,7 +206,7 @@ export class PresenceService implements Service {
       account.sendAuthorized(client => client.GET('/presence/online')),
       account.sendAuthorized(client => client.GET('/heard', { params: { query } })),
     ]).catch(() => null);
-    if (this.activity !== activity || activity.connection.isReceiving()) {
+    if (this.activity !== activity || activity.connection?.isReceiving()) {
       return;
     }
     if (!results) {

@@ -40,7 +40,11 @@ export function applyLiveMessage(
         snrDb: report.snrDb,
         timeMs: Date.parse(report.time),
       }));
-      return { heard: mergeByCall(message.type === 'heard_delta' ? layers.heard : [], updates) };
+      const current = message.type === 'heard_delta' ? layers.heard : [];
+      // A retried batch can arrive after the feed's later report of the same receiver.
+      const timesMs = new Map(current.map(({ call, timeMs }) => [call, timeMs]));
+      const latest = updates.filter(({ call, timeMs }) => timeMs >= (timesMs.get(call) ?? 0));
+      return { heard: mergeByCall(current, latest) };
     }
     case 'online_snapshot':
     case 'online_delta': {

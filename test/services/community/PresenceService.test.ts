@@ -11,6 +11,8 @@ async function startPresence(serverSettings = {}) {
   platform.server.peers.set('g4abc@example.com', PEER);
   Object.assign(platform.server, { heardReports: [REPORT], ...serverSettings });
   const started = await startSignedIn({ presenceOn: true }, platform);
+  started.services.presence.observeLayers();
+  await started.station.advance(0);
   return { ...started, getState: started.services.presence.store.getState };
 }
 
@@ -36,6 +38,15 @@ test('applies live additions and removals', async () => {
   server.broadcast({ type: 'heard_delta', reports: [{ ...REPORT, snrDb: -3 }] });
 
   expect(getState()).toMatchObject({ online: [{ call: 'K1ABC' }], heard: [{ snrDb: -3 }] });
+});
+
+test('keeps the latest report of a receiver when an older one arrives late', async () => {
+  const { server, getState } = await startPresence();
+
+  const olderReport = { ...REPORT, snrDb: -3, time: '2027-01-10T11:50:00Z' };
+  server.broadcast({ type: 'heard_delta', reports: [olderReport] });
+
+  expect(getState().heard).toMatchObject([{ snrDb: -17 }]);
 });
 
 test('removes us from the server and stops all requests when turned off', async () => {
