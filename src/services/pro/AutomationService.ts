@@ -7,6 +7,7 @@ import { hasStationChanged } from '@core/transmitRules';
 import type { CancelTimer } from '@platform/Clock';
 import type { Platform } from '@platform/Platform';
 
+import type { LogDatabase } from '../log/LogDatabase';
 import type { ProfileService } from '../ProfileService';
 import type { Service } from '../Service';
 import type { StationServices } from '../station';
@@ -24,6 +25,7 @@ export interface AutomationDependencies {
   readonly platform: Pick<Platform, 'lifecycle'>;
   readonly profile: ProfileService;
   readonly entitlement: EntitlementService;
+  readonly database: Pick<LogDatabase, 'events'>;
   readonly station: Pick<StationServices, 'clock' | 'qso' | 'transmit'>;
 }
 
@@ -36,7 +38,7 @@ export class AutomationService implements Service {
   constructor(private readonly dependencies: AutomationDependencies) {}
 
   start(): void {
-    const { entitlement, platform, profile, station } = this.dependencies;
+    const { database, entitlement, platform, profile, station } = this.dependencies;
     this.subscriptions.push(
       entitlement.subscribe(() => this.applyAutoReplySetting()),
       profile.subscribe((current, previous) => {
@@ -55,6 +57,10 @@ export class AutomationService implements Service {
           this.followTransmitSwitch(current.isEnabled);
         }
       }),
+      // Halt changes no state while TX is already off.
+      subscribeToEvent(station.transmit.events, 'halted', () => this.stopLoop()),
+      // A restore can change the TX frequency, the level and the interval.
+      subscribeToEvent(database.events, 'replaced', () => this.stopLoop()),
       subscribeToEvent(station.clock.events, 'change', () => {
         this.scheduleLoop(this.store.getState().loop);
       }),
@@ -70,14 +76,12 @@ export class AutomationService implements Service {
   /** Begins in the next slot. Returns false if the loop is locked or has no valid message. */
   startLoop(): boolean {
     const { entitlement, profile, station } = this.dependencies;
-    const { defaultMode, loopMessage } = profile.getProfile();
-    const text = loopMessageSchema.safeParse(loopMessage).data;
+    const text = loopMessageSchema.safeParse(profile.getProfile().loopMessage).data;
     if (!text || !entitlement.isUnlocked('messageLoop')) {
       return false;
     }
-    const currentSlotMs = getSlotStartMs(station.clock.getNowMs(), defaultMode);
     station.transmit.recordUserInteraction();
-    this.scheduleLoop({ text, slotStartMs: currentSlotMs + getSlotDurationMs(defaultMode) });
+    this.scheduleInNextSlot(text);
     return true;
   }
 
@@ -110,15 +114,34 @@ export class AutomationService implements Service {
     }
   }
 
+  private scheduleInNextSlot(text: string): void {
+    const { profile, station } = this.dependencies;
+    const { defaultMode } = profile.getProfile();
+    const currentSlotMs = getSlotStartMs(station.clock.getNowMs(), defaultMode);
+    this.scheduleLoop({ text, slotStartMs: currentSlotMs + getSlotDurationMs(defaultMode) });
+  }
+
   private scheduleLoop(loop: AutomaticText | null): void {
     const { profile, station } = this.dependencies;
     this.cancelLoopTimer?.();
     if (loop) {
       const slotEndMs = loop.slotStartMs + getSlotDurationMs(profile.getProfile().defaultMode);
-      this.cancelLoopTimer = station.clock.startTimerAt(slotEndMs, () => this.advanceLoop(loop));
+      this.cancelLoopTimer = station.clock.startTimerAt(slotEndMs, () => this.handleSlotEnd(loop));
     }
     this.store.setState({ loop });
     station.qso.scheduleAutomaticText(loop);
+  }
+
+  /** The watchdog also ends a loop that waits for TX Enable, so a forgotten one never starts. */
+  private handleSlotEnd(loop: AutomaticText): void {
+    const { transmit } = this.dependencies.station;
+    if (transmit.store.getState().isEnabled) {
+      this.advanceLoop(loop);
+    } else if (transmit.getWatchdogRemainingMs() > 0) {
+      this.scheduleInNextSlot(loop.text);
+    } else {
+      this.stopLoop();
+    }
   }
 
   /** Repetitions that a contact or a clock step displaced are skipped, not sent later. */

@@ -36,14 +36,15 @@ export function createProServices({
   log,
   station,
 }: ProDependencies): ServiceGroup<ProServices> {
+  const database = log.logDatabase;
   const api = new ApiClient(platform.server, platform.clock);
   const entitlement = new EntitlementService(platform, api);
   const purchase = new PurchaseService(platform.billing, entitlement);
-  const automation = new AutomationService({ platform, profile, entitlement, station });
+  const automation = new AutomationService({ platform, profile, entitlement, database, station });
   const scopedExport = new ScopedExportService(log.logTransfer, entitlement);
   const qrzKey = new QrzKeyService({ platform, profile, entitlement });
   const qrzUpload = new QrzUploadService({ platform, profile, logbook: log.logbook, qrzKey });
-  const sync = new SyncService({ platform, profile, entitlement, database: log.logDatabase });
+  const sync = new SyncService({ platform, profile, entitlement, database });
 
   return {
     services: { entitlement, purchase, automation, scopedExport, qrzKey, qrzUpload, sync },

@@ -40,6 +40,29 @@ describe('auto-reply', () => {
     expect(station.getTransmissions()).toEqual([]);
   });
 
+  test('does not answer, once TX is enabled again, a call that came after Halt', async () => {
+    const { station, transmit } = await startStation({ autoReply: true });
+    transmit.halt();
+    await station.receiveSlot({ slot: 0, messages: ['W9XYZ K1ABC FN42'] });
+
+    transmit.setEnabled(true);
+    await station.advanceToSlot(4);
+
+    expect(station.getTransmissions()).toEqual([]);
+  });
+
+  test('sends nothing after a relaunch', async () => {
+    const { platform } = await startProServices({ profile: { autoReply: true } });
+    const { services } = await startServices({ platform, profile: { autoReply: true } });
+    const station = createStationDriver(platform);
+
+    await station.receiveSlot({ slot: 0, messages: ['W9XYZ K1ABC FN42'] });
+    await station.advanceToSlot(3);
+
+    expect(services.automation.store.getState().isAutoReplyOn).toBe(true);
+    expect(station.getTransmissions()).toEqual([]);
+  });
+
   test('sends nothing after the watchdog has expired', async () => {
     const { station } = await startStation({ autoReply: true, watchdogMin: 1 });
 
@@ -125,6 +148,34 @@ describe('message loop', () => {
     await station.advanceToSlot(8);
 
     expect(getSlots()).toEqual([3, 7]);
+  });
+
+  test.each([
+    ['Halt', ({ transmit }) => transmit.halt()],
+    ['the watchdog limit', ({ station }) => station.advanceToSlot(6)],
+  ])('stops waiting for TX Enable at %s', async (_, interruptLoop) => {
+    const app = await startStation({ watchdogMin: 1, loopIntervalSlots: 120 });
+    app.transmit.setEnabled(false);
+    app.automation.startLoop();
+
+    await interruptLoop(app);
+    app.transmit.setEnabled(true);
+    await app.station.advanceToSlot(10);
+
+    expect(app.getSlots()).toEqual([]);
+  });
+
+  test('ends at a restore, which can change the TX frequency and level', async () => {
+    const { automation, logTransfer, platform, station, getSlots } = await startStation();
+    await logTransfer.createBackup();
+    platform.fileStore.setPickedFile('backup.json', platform.fileStore.sharedFiles[0].text);
+    await logTransfer.prepareRestore();
+    automation.startLoop();
+
+    await logTransfer.confirmRestore();
+    await station.advanceToSlot(6);
+
+    expect(getSlots()).toEqual([]);
   });
 
   test('gives way to a contact and continues after it', async () => {
