@@ -49,8 +49,10 @@ export class ICloudStore implements CloudStore {
     return this.storage.writeFile(name, text).catch(throwCloudError);
   }
 
-  appendFile(name: string, text: string): Promise<void> {
-    return this.storage.appendFile(name, text).catch(throwCloudError);
+  async appendFile(name: string, text: string): Promise<void> {
+    // The library appends to an evicted file by creating it anew, which would discard its content.
+    await this.storage.stat(name).catch(throwCloudError);
+    await this.storage.appendFile(name, text).catch(throwCloudError);
   }
 
   private async describeFile(listedName: string): Promise<CloudFile> {
@@ -61,7 +63,12 @@ export class ICloudStore implements CloudStore {
     if (placeholderMatch) {
       return { name: placeholderMatch[1], revision: null };
     }
-    const { size, mtimeMs } = await this.storage.stat(listedName).catch(throwCloudError);
-    return { name: listedName, revision: `${size}:${mtimeMs}` };
+    const revision = await this.storage.stat(listedName).then(
+      ({ size, mtimeMs }) => `${size}:${mtimeMs}`,
+      // iOS can evict or replace a file after it was listed.
+      error =>
+        error.code === CloudStorageErrorCode.FILE_NOT_FOUND ? null : throwCloudError(error),
+    );
+    return { name: listedName, revision };
   }
 }

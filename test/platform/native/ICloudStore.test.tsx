@@ -41,6 +41,22 @@ test('lists a file that has not been uploaded yet', async () => {
   expect(await new ICloudStore().listFiles()).toHaveLength(1);
 });
 
+test('lists a file that iOS evicts during the listing as not downloaded', async () => {
+  nativeModule.listFiles.mockResolvedValue(['log-a.jsonl']);
+  nativeModule.statFile.mockRejectedValue({ code: 'ERR_FILE_NOT_FOUND' });
+
+  expect(await new ICloudStore().listFiles()).toEqual([{ name: 'log-a.jsonl', revision: null }]);
+});
+
+test('does not replace an evicted file with the appended text', async () => {
+  nativeModule.statFile.mockRejectedValue({ code: 'ERR_FILE_NOT_FOUND' });
+
+  const append = new ICloudStore().appendFile('log-a.jsonl', 'text');
+
+  await expect(append).rejects.toMatchObject({ code: 'failed' });
+  expect(nativeModule.appendToFile).not.toHaveBeenCalled();
+});
+
 test('writes outside the Documents directory that the Files app shows', async () => {
   await new ICloudStore().writeFile('log-a.jsonl', 'text');
 

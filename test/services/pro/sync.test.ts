@@ -248,6 +248,21 @@ describe('restore while sync is on', () => {
     expect(await tablet.listCalls()).toEqual(['G4ABC', 'K1ABC']);
   });
 
+  test('brings a deleted contact back when it replaces a corrupt, once restored log', async () => {
+    const { phone, tablet, backupText } = await startWithBackup();
+    await phone.restoreText(backupText);
+    await phone.sync.syncNow();
+    await tablet.logbook.deleteEntry('K1ABC');
+    await tablet.sync.syncNow();
+    phone.platform.databaseDriver.isCorrupt = true;
+    const relaunchedPhone = await phone.relaunch();
+
+    await relaunchedPhone.restoreText(backupText);
+    await syncInOrder(relaunchedPhone, tablet);
+
+    expect(await tablet.listCalls()).toEqual(['G4ABC', 'K1ABC']);
+  });
+
   test('keeps the contacts and edits that are newer than the backup', async () => {
     const { phone, tablet, backupText } = await startWithBackup();
     await phone.addContact('JA1XYZ');

@@ -1,15 +1,12 @@
-import { z } from 'zod';
-
 import type { LogEntry } from '@appTypes/LogEntry';
 import { isNewerLine, mergeEntry } from '@core/sync/merge';
 import { formatSyncLine, isSyncFileName, parseSyncLine, SYNC_HEADER } from '@core/sync/syncFile';
 import { BATCH_SIZE, type LogRepository } from '@database/LogRepository';
 import type { CloudFile, CloudStore } from '@platform/CloudStore';
-import type { Platform } from '@platform/Platform';
 
 import { type Job, JobCancelledError } from '../../log/Job';
 import type { LogDatabase } from '../../log/LogDatabase';
-import { StoredValue } from '../../StoredValue';
+import type { StoredValue } from '../../StoredValue';
 import {
   type CloudChanges,
   type FileCursor,
@@ -17,7 +14,7 @@ import {
   type FileProblem,
   readCloudChanges,
 } from './readCloudChanges';
-import { SyncIdentity } from './SyncIdentity';
+import type { SyncIdentity } from './SyncIdentity';
 
 /** Files in these states are expected to become complete. */
 const TRANSIENT_PROBLEMS: readonly FileProblem[] = ['downloading', 'incomplete'];
@@ -57,8 +54,6 @@ async function forEachBatch<Item>(
  * every file, so nothing depends on state from an earlier launch. Later passes handle changes only.
  */
 export class LogSynchronizer {
-  private readonly identity: SyncIdentity;
-  private readonly mergedGeneration: StoredValue<number>;
   private readonly changedIds = new Set<string>();
   private lastPass: { cursors: FileCursors; generation: number } | null = null;
   private isEmittingMerge = false;
@@ -66,15 +61,10 @@ export class LogSynchronizer {
   constructor(
     private readonly cloudStore: CloudStore,
     private readonly database: LogDatabase,
-    platform: Pick<Platform, 'keyValueStore' | 'secureStore'>,
-  ) {
-    this.identity = new SyncIdentity(platform);
-    this.mergedGeneration = new StoredValue(platform.keyValueStore, {
-      key: 'syncMergedGeneration',
-      version: 1,
-      schema: z.number(),
-    });
-  }
+    private readonly identity: SyncIdentity,
+    /** The last generation of the log that was merged with every file. */
+    private readonly mergedGeneration: StoredValue<number>,
+  ) {}
 
   /** Returns false, and records nothing, if the write was a merge of remote versions. */
   recordChanges(ids: readonly string[]): boolean {

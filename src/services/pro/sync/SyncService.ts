@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 import type { Unsubscribe } from '@appTypes/Unsubscribe';
@@ -9,9 +10,11 @@ import type { LogDatabase } from '../../log/LogDatabase';
 import type { ProfileService } from '../../ProfileService';
 import type { Service } from '../../Service';
 import { subscribeToEvent, Timer, unsubscribeAll } from '../../station/subscriptions';
+import { StoredValue } from '../../StoredValue';
 import type { EntitlementService } from '../EntitlementService';
 import { LogSynchronizer } from './LogSynchronizer';
 import type { FileProblem } from './readCloudChanges';
+import { SyncIdentity } from './SyncIdentity';
 
 /** Follows a launch, a reconnection and the last of a series of changes. */
 export const SYNC_DELAY_MS = 5000;
@@ -48,6 +51,7 @@ export class SyncService implements Service {
   readonly store = createStore<SyncState>(() => OFF_STATE);
   private readonly subscriptions: Unsubscribe[] = [];
   private readonly timer: Timer;
+  private readonly mergedGeneration: StoredValue<number>;
   /** null while sync is off. */
   private synchronizer: LogSynchronizer | null = null;
   private job: Job | null = null;
@@ -55,6 +59,11 @@ export class SyncService implements Service {
 
   constructor(private readonly dependencies: SyncDependencies) {
     this.timer = new Timer(dependencies.platform.clock);
+    this.mergedGeneration = new StoredValue(dependencies.platform.keyValueStore, {
+      key: 'syncMergedGeneration',
+      version: 1,
+      schema: z.number(),
+    });
   }
 
   start(): void {
@@ -68,7 +77,7 @@ export class SyncService implements Service {
         // The app has a few seconds in the background, enough to publish the last contact.
         this.schedulePass(state === 'background' ? 0 : SYNC_DELAY_MS);
       }),
-      subscribeToEvent(database.events, 'replaced', scheduleSoon),
+      subscribeToEvent(database.events, 'replaced', () => this.handleRestore()),
       subscribeToEvent(database.events, 'changed', ({ ids }) => {
         if (this.synchronizer?.recordChanges(ids)) {
           scheduleSoon();
@@ -95,10 +104,26 @@ export class SyncService implements Service {
     if (!isOn || !platform.cloudStore) {
       this.turnOff();
     } else if (!this.synchronizer) {
-      this.synchronizer = new LogSynchronizer(platform.cloudStore, database, platform);
+      this.synchronizer = new LogSynchronizer(
+        platform.cloudStore,
+        database,
+        new SyncIdentity(platform),
+        this.mergedGeneration,
+      );
       this.store.setState({ status: 'waiting' });
       this.schedulePass(firstDelayMs);
     }
+  }
+
+  /** A restore into a new database repeats a generation, so no state of the old log may remain. */
+  private handleRestore(): void {
+    this.turnOff();
+    this.lastPass = this.lastPass
+      .then(() => this.mergedGeneration.remove())
+      .catch(() => {
+        // Every other restore is still detected by its raised generation.
+      });
+    this.applySetting(SYNC_DELAY_MS);
   }
 
   private turnOff(): void {
