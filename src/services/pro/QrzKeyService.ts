@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
+import type { Unsubscribe } from '@appTypes/Unsubscribe';
 import { qrzApiKeySchema } from '@core/pro/forms';
 import { QrzError, type QrzErrorCode, type QrzLogbook } from '@core/qrz/types';
 import type { Platform } from '@platform/Platform';
@@ -37,6 +38,7 @@ export function classifyQrzFailure(error: unknown): QrzFailure {
 export class QrzKeyService implements Service {
   readonly store = createStore<QrzKeyState>(() => ({ hasKey: false, check: { status: 'idle' } }));
   private readonly storedKey: StoredValue<string>;
+  private unsubscribe: Unsubscribe | null = null;
 
   constructor(private readonly dependencies: QrzKeyDependencies) {
     this.storedKey = new StoredValue(dependencies.platform.secureStore, {
@@ -46,13 +48,15 @@ export class QrzKeyService implements Service {
     });
   }
 
-  async start(): Promise<void> {
-    if (this.dependencies.entitlement.isUnlocked('qrzLogbook')) {
-      this.store.setState({ hasKey: (await this.storedKey.read().catch(() => null)) !== null });
-    }
+  start(): Promise<void> {
+    // The keychain outlives a reinstallation, so a restored purchase can find a key in it.
+    this.unsubscribe = this.dependencies.entitlement.subscribe(() => void this.detectKey());
+    return this.detectKey();
   }
 
-  stop(): void {}
+  stop(): void {
+    this.unsubscribe?.();
+  }
 
   /** Resolves with null while the feature is locked or no key is stored. */
   async readKey(): Promise<string | null> {
@@ -80,6 +84,12 @@ export class QrzKeyService implements Service {
     // The key may have been removed or replaced meanwhile.
     if (this.store.getState().check === pendingCheck) {
       this.store.setState({ check });
+    }
+  }
+
+  private async detectKey(): Promise<void> {
+    if (await this.readKey().catch(() => null)) {
+      this.store.setState({ hasKey: true });
     }
   }
 

@@ -1,3 +1,4 @@
+import { createTestPlatform } from '@test/support/createTestPlatform';
 import { waitForPromises } from '@test/support/logFixtures';
 import { addContacts, QRZ_API_KEY, startProServices } from '@test/support/pro';
 import { startServices } from '@test/support/startServices';
@@ -47,6 +48,15 @@ describe('key', () => {
     ];
     expect(texts).toHaveLength(3);
     expect([...texts, ...platform.keyValueStore.items.values()].join()).not.toContain(QRZ_API_KEY);
+  });
+
+  test('is found in the keychain when Pro is restored after a reinstallation', async () => {
+    const { secureStore } = (await startWithKey()).platform;
+
+    const { services } = await startProServices({ platform: createTestPlatform({ secureStore }) });
+    await waitForPromises();
+
+    expect(services.qrzKey.store.getState().hasKey).toBe(true);
   });
 
   test('is not stored in the free tier', async () => {
