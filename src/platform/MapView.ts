@@ -14,7 +14,7 @@ export interface MapMarker {
   readonly zIndex: number;
   /** Centred on `position`. May be wider than `MARKER_SIZE`. */
   readonly content: ReactElement;
-  onPress(): void;
+  readonly onPress?: () => void;
 }
 
 export interface MapStroke {

@@ -6,6 +6,7 @@ import {
   createHomeCamera,
   fitCamera,
   isInView,
+  MAX_ZOOM,
   type Padding,
   zoomCamera,
 } from '@core/map/camera';
@@ -42,6 +43,10 @@ export function useMapCamera(home: Coordinates, size: Size): [MapCamera, MapCame
       zoomBy: scale =>
         setChosenCamera(current => {
           const camera = current ?? homeCamera;
+          // A pinch on Apple Maps can exceed MAX_ZOOM.
+          if (scale > 1 && camera.zoom >= MAX_ZOOM) {
+            return current;
+          }
           // At a low zoom the edges of the world keep home away from the vertical centre.
           const isAtHome =
             Math.abs(camera.center.longitude - home.longitude) < HOME_TOLERANCE_DEGREES;

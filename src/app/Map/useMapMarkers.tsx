@@ -1,18 +1,18 @@
 import { useMemo } from 'react';
 
 import type { Coordinates } from '@core/grid';
-import { getOffsetFromCenter } from '@core/map/camera';
 import { selectLabeledPins } from '@core/map/labels';
 import { createPin, getClusterZoom, type Pin, PinIndex } from '@core/map/PinIndex';
+import { layOutPins } from '@core/map/pinLayout';
 import type { MapStation } from '@core/map/stations';
 import type { MapCamera, Size } from '@core/map/types';
-import { type MapMarker, MARKER_SIZE } from '@platform/MapView';
+import type { MapMarker } from '@platform/MapView';
 import { formatCount } from '@utils/format';
 
 import { LAYER_STYLES } from './layers';
 import { HomePinView, PinView } from './PinView';
 
-const Z_INDEX = { pin: 1, home: 2, selected: 3 };
+const Z_INDEX = { home: 1, pin: 2, selected: 3 };
 
 interface MarkerOptions {
   readonly stations: readonly MapStation[];
@@ -44,12 +44,13 @@ export function useMapMarkers({
   const index = useMemo(() => new PinIndex(stations, clusterZoom), [stations, clusterZoom]);
 
   return useMemo(() => {
-    const pins = index.findPins(camera, size);
-    const labeledIds = selectLabeledPins(pins, home, camera);
+    const pins = layOutPins(index.findPins(camera, size), home, selected, camera.zoom);
+    const selectedPins = selected ? [createPin([selected], selected.location.position)] : [];
+    const labeledIds = selectLabeledPins([...selectedPins, ...pins], home, camera);
 
     function createMarker(pin: Pin, isSelected: boolean): MapMarker {
       const stationCount = pin.stations.length;
-      const label = !isSelected && labeledIds.has(pin.id) ? pin.id : null;
+      const label = labeledIds.has(pin.id) ? pin.id : null;
       const [mainLayer, secondLayer, thirdLayer] = pin.layers;
       const look = { mainLayer, secondLayer, thirdLayer, stationCount, label, isSelected };
       return {
@@ -62,29 +63,17 @@ export function useMapMarkers({
       };
     }
 
-    function pressPinUnderHome(): void {
-      const covered = pins.find(pin => {
-        const { x, y } = getOffsetFromCenter({ center: home, zoom: camera.zoom }, pin.position);
-        return Math.hypot(x, y) < MARKER_SIZE * 0.75;
-      });
-      if (covered) {
-        onPinPress(covered);
-      }
-    }
-
     const homeMarker: MapMarker = {
       key: 'home',
       position: home,
       accessibilityLabel: 'Your station',
       zIndex: Z_INDEX.home,
       content: <HomePinView />,
-      onPress: pressPinUnderHome,
     };
-    const otherPins = pins.filter(pin => pin.stations.length > 1 || pin.id !== selected?.call);
     return [
       homeMarker,
-      ...otherPins.map(pin => createMarker(pin, false)),
-      ...(selected ? [createMarker(createPin([selected], selected.location.position), true)] : []),
+      ...pins.map(pin => createMarker(pin, false)),
+      ...selectedPins.map(pin => createMarker(pin, true)),
     ];
   }, [index, selected, home, camera, size, onPinPress]);
 }

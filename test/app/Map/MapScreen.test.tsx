@@ -1,7 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { getOffsetFromCenter, MAX_ZOOM, OVERSCAN } from '@core/map/camera';
+import { MARKER_SIZE } from '@platform/MapView';
 import { createPlatformWithAccount, TEST_CREDENTIALS } from '@test/support/community';
 import { openTab, renderApp } from '@test/support/renderApp';
 import { createStationDriver } from '@test/support/stationDriver';
@@ -90,6 +93,56 @@ test('brings distant stations into view by dragging', async () => {
   expect(getPin(/^JA1XYZ/)).toBeOnTheScreen();
 });
 
+test('separates a cluster by pinching', async () => {
+  await renderMap({ messages: ['CQ K1ABC FN42', 'CQ K2ABC FN31'] });
+  const { left, top } = StyleSheet.flatten(getPin(/^2 stations near/).props.style);
+  const offset = MARKER_SIZE / 2 - OVERSCAN;
+  const focus = { focalX: left + offset, focalY: top + offset };
+
+  act(() =>
+    fireGestureHandler(getByGestureTestId('map-pinch'), [
+      { state: State.BEGAN, scale: 1, ...focus },
+      { state: State.ACTIVE, scale: 1, ...focus },
+      { state: State.ACTIVE, scale: 8, ...focus },
+      { state: State.END, scale: 8, ...focus },
+    ]),
+  );
+
+  expect(getPin(/^K1ABC/)).toBeOnTheScreen();
+  expect(getPin(/^K2ABC/)).toBeOnTheScreen();
+});
+
+test('keeps a pin in our own grid clear of our ring', async () => {
+  const MapView = jest.fn(() => null);
+
+  await renderMap({ messages: ['CQ K9AAA EN37', 'CQ K9BBB EN37'], MapView });
+
+  const { camera, markers } = MapView.mock.lastCall[0];
+  const [home, pin] = markers.map(marker => getOffsetFromCenter(camera, marker.position));
+  expect(Math.hypot(pin.x - home.x, pin.y - home.y)).toBeGreaterThan(20);
+});
+
+test('takes the selected station out of its cluster', async () => {
+  const { user } = await renderMap({ messages: ['CQ K1ABC FN42', 'CQ W1AW FN42'] });
+  await user.press(getPin(/^2 stations near/));
+
+  await user.press(screen.getByRole('button', { name: /^W1AW/ }));
+
+  expect(screen.queryByRole('button', { name: /^2 stations near/ })).toBeNull();
+  expect(getPin('K1ABC, FN42, decoded')).toBeOnTheScreen();
+});
+
+test('does not zoom out on Zoom in after the system map exceeded MAX_ZOOM', async () => {
+  const MapView = jest.fn(() => null);
+  const { user } = await renderMap({ MapView });
+  const camera = { center: { latitude: 40, longitude: 0 }, zoom: MAX_ZOOM + 3 };
+  act(() => MapView.mock.lastCall[0].onCameraChange(camera));
+
+  await user.press(screen.getByRole('button', { name: 'Zoom in' }));
+
+  expect(MapView.mock.lastCall[0].camera.zoom).toBe(camera.zoom);
+});
+
 test('hides a layer from its chip', async () => {
   const { user } = await renderMap({ messages: ['CQ K1ABC FN42'] });
 
@@ -125,4 +178,14 @@ test('keeps the presence pins with a notice when the server fails', async () => 
 
   expect(screen.getByText('Reconnecting to Faintwave')).toBeOnTheScreen();
   expect(getPin(/^K5ABC/)).toBeOnTheScreen();
+});
+
+test('stays online without live updates while another tab is open', async () => {
+  const { platform, user, advance } = await renderMapWithPresence();
+
+  await openTab(user, 'Log');
+  await advance(60_000);
+
+  expect(platform.server.sockets.map(socket => socket.isClosed)).toEqual([true]);
+  expect(platform.server.getRequests('POST /presence')).toHaveLength(2);
 });

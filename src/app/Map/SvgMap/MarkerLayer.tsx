@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@components/Touchable';
 import { getOffsetFromCenter, OVERSCAN } from '@core/map/camera';
@@ -16,22 +16,29 @@ export const MarkerLayer = memo(function MarkerLayerContent({
   markers,
   hasMoved,
 }: MarkerLayerProps): ReactElement[] {
-  return markers.map(marker => {
-    const { x, y } = getOffsetFromCenter(camera, marker.position);
+  return markers.map(({ key, position, accessibilityLabel, zIndex, content, onPress }) => {
+    const { x, y } = getOffsetFromCenter(camera, position);
     const left = OVERSCAN + size.width / 2 + x - MARKER_SIZE / 2;
     const top = OVERSCAN + size.height / 2 + y - MARKER_SIZE / 2;
     const isOutside = Math.abs(x) > size.width / 2 || Math.abs(y) > size.height / 2;
-    return (
+    const props = {
+      'aria-label': accessibilityLabel,
+      'aria-hidden': isOutside,
+      style: [styles.marker, { left, top, zIndex }],
+    };
+    return onPress ? (
       <Touchable
-        key={marker.key}
-        aria-label={marker.accessibilityLabel}
-        aria-hidden={isOutside}
+        key={key}
+        {...props}
         tabIndex={isOutside ? -1 : 0}
-        onPress={() => hasMoved() || marker.onPress()}
-        style={[styles.marker, { left, top, zIndex: marker.zIndex }]}
+        onPress={() => hasMoved() || onPress()}
       >
-        {marker.content}
+        {content}
       </Touchable>
+    ) : (
+      <View key={key} {...props} accessible role="img">
+        {content}
+      </View>
     );
   });
 });

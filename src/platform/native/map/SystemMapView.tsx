@@ -1,5 +1,5 @@
 import { Fragment, type ReactElement, useEffect, useRef } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { PixelRatio, Platform, StyleSheet } from 'react-native';
 import NativeMap, { type MapPressEvent, Polygon, Polyline, type Region } from 'react-native-maps';
 
 import { MAX_ZOOM } from '@core/map/camera';
@@ -20,6 +20,11 @@ function getBaseMapProps(isOffline: boolean): Partial<NativeMap['props']> {
   return isOffline
     ? { mapType: 'none', maxZoomLevel: MAX_TILE_ZOOM }
     : { mapType: 'standard', maxZoomLevel: MAX_ZOOM };
+}
+
+/** Google Maps measures dashes in pixels, MapKit in points. */
+function convertDashLength(length: number): number {
+  return Platform.OS === 'android' ? length * PixelRatio.get() : length;
 }
 
 /** Apple Maps or Google Maps. While offline, the bundled tiles replace the base map. */
@@ -93,7 +98,9 @@ export function SystemMapView({
               coordinates={[...line]}
               strokeColor={color}
               strokeWidth={width}
-              lineDashPattern={dashPattern && [...dashPattern]}
+              lineDashPattern={dashPattern?.map(convertDashLength)}
+              // With the default round cap, Android draws each dash as a dot.
+              lineCap="butt"
               zIndex={1}
             />
           )),

@@ -14,13 +14,20 @@ export function SystemMarker({ marker }: { readonly marker: MapMarker }): ReactE
       coordinate={marker.position}
       anchor={CENTER_ANCHOR}
       zIndex={marker.zIndex}
-      accessibilityLabel={marker.accessibilityLabel}
       // The content of one key never changes, so one snapshot after layout is enough.
       tracksViewChanges={false}
       stopPropagation
       onPress={marker.onPress}
     >
-      <View onLayout={() => markerRef.current?.redraw()} style={styles.target}>
+      <View
+        // Android takes the marker's size from its first native child.
+        collapsable={false}
+        accessible
+        role={marker.onPress ? 'button' : 'img'}
+        aria-label={marker.accessibilityLabel}
+        onLayout={() => markerRef.current?.redraw()}
+        style={styles.target}
+      >
         {marker.content}
       </View>
     </Marker>

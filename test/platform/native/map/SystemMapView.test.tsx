@@ -1,5 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { PixelRatio, Platform } from 'react-native';
 
 import { convertCameraToRegion } from '@core/map/region';
 import { SystemMapView } from '@platform/native/map/SystemMapView';
@@ -84,5 +84,27 @@ test('reads the tiles from the assets and limits the zoom while offline on Andro
   expect(screen.UNSAFE_getByType('LocalTile').props).toMatchObject({
     useAssets: true,
     pathTemplate: 'map-tiles/dark/{z}/{x}/{y}.png',
+  });
+});
+
+test('gives a marker one labelled native view, which React Native does not flatten', () => {
+  const marker = { key: 'home', position: CAMERA.center, accessibilityLabel: 'Your station' };
+
+  render(<SystemMapView {...createProps({ markers: [marker] })} />);
+
+  expect(screen.getByRole('img', { name: 'Your station' }).props.collapsable).toBe(false);
+});
+
+test('draws dashes in pixels and with butt caps on Android', () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest.spyOn(PixelRatio, 'get').mockReturnValue(3);
+  const lines = [[CAMERA.center, OTHER_CAMERA.center]];
+  const stroke = { key: 'heard', lines, color: 'white', width: 1, dashPattern: [3, 4] };
+
+  render(<SystemMapView {...createProps({ strokes: [stroke] })} />);
+
+  expect(screen.UNSAFE_getByType('Polyline').props).toMatchObject({
+    lineDashPattern: [9, 12],
+    lineCap: 'butt',
   });
 });
