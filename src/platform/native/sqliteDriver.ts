@@ -7,7 +7,8 @@ const DATABASE_NAME = 'faintwave';
 
 export const sqliteDriver: DatabaseDriver = {
   // Without JSI, queries run on a native thread and cannot delay Halt.
-  createAdapter: options => new SQLiteAdapter({ ...options, dbName: DATABASE_NAME, jsi: false }),
+  createAdapter: ({ nameSuffix, ...options }) =>
+    new SQLiteAdapter({ ...options, dbName: DATABASE_NAME + nameSuffix, jsi: false }),
   // SQLite has committed a write by the time that it resolves.
   flush: () => Promise.resolve(),
 };

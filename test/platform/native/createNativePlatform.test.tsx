@@ -1,8 +1,10 @@
 import './support/mockNativeLibraries';
 
+import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
 import { render, screen } from '@testing-library/react-native';
 import { processColor } from 'react-native';
 
+import { migrations, schema } from '@database/schema';
 import { MaterialGlyph } from '@platform/MaterialGlyph';
 import { createNativePlatform } from '@platform/native/createNativePlatform';
 import { SymbolGlyph } from '@platform/native/SymbolGlyph';
@@ -36,6 +38,16 @@ test.each([
 
 test('offers no system map in a build without a Maps key', () => {
   expect(createNativePlatform({ ...SETTINGS, hasSystemMap: false }).MapView).toBeNull();
+});
+
+test('opens a replacement database under its own name', () => {
+  const { databaseDriver } = createNativePlatform(SETTINGS);
+
+  databaseDriver.createAdapter({ nameSuffix: '-1', schema, migrations, onSetUpError: jest.fn() });
+
+  expect(SQLiteAdapter).toHaveBeenLastCalledWith(
+    expect.objectContaining({ dbName: 'faintwave-1' }),
+  );
 });
 
 test('gives an SF Symbol its name, colour and layout size', () => {

@@ -3,11 +3,19 @@
     <cloud-backup>
         <include domain="root" path="faintwave.db" />
         <include domain="root" path="faintwave.db-wal" />
+        <include domain="root" path="faintwave-1.db" />
+        <include domain="root" path="faintwave-1.db-wal" />
+        <include domain="root" path="faintwave-2.db" />
+        <include domain="root" path="faintwave-2.db-wal" />
         <include domain="file" path="async-storage" />
     </cloud-backup>
     <device-transfer>
         <include domain="root" path="faintwave.db" />
         <include domain="root" path="faintwave.db-wal" />
+        <include domain="root" path="faintwave-1.db" />
+        <include domain="root" path="faintwave-1.db-wal" />
+        <include domain="root" path="faintwave-2.db" />
+        <include domain="root" path="faintwave-2.db-wal" />
         <include domain="file" path="async-storage" />
     </device-transfer>
 </data-extraction-rules>

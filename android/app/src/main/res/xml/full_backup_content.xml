@@ -2,5 +2,9 @@
 <full-backup-content>
     <include domain="root" path="faintwave.db" />
     <include domain="root" path="faintwave.db-wal" />
+    <include domain="root" path="faintwave-1.db" />
+    <include domain="root" path="faintwave-1.db-wal" />
+    <include domain="root" path="faintwave-2.db" />
+    <include domain="root" path="faintwave-2.db-wal" />
     <include domain="file" path="async-storage" />
 </full-backup-content>
