@@ -148,7 +148,7 @@ export class LogRepository {
     );
   }
 
-  /** Passes a few columns of every entry to `onChunk`, in any order. */
+  /** Passes a few columns of every entry to `onChunk`, in any order. Serialize it as a write. */
   scanSummaries(onChunk: ChunkHandler<ContactSummary>): Promise<void> {
     const onRows = createChunkHandler(convertRowToSummary, onChunk);
     return this.engine.scanSummaryRows(this.manifest.generation, onRows);

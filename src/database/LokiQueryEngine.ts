@@ -4,11 +4,10 @@ import { ALL_TIME, type TimeRange } from '@core/log/filter';
 
 import type { LogRow, SummaryRow } from './logRow';
 import type { QueryEngine, RowHandler, RowSelection, SortOrder } from './QueryEngine';
+import { type RowBlock, RowBlockCache } from './RowBlockCache';
 import { LOG_TABLE } from './schema';
 
 const RANGE_BUCKET_COUNT = 65_536;
-/** A fetch narrows its time bounds after each block of this many rows. */
-const FETCH_BLOCK_ROW_COUNT = 4000;
 /** Each removal also makes LokiJS pass over every row. */
 const DELETE_ROW_COUNT = 10_000;
 
@@ -17,6 +16,8 @@ interface LokiCollection {
   readonly data: readonly LogRow[];
   by(uniqueField: 'id', value: string): LogRow | undefined;
   configureOptions(options: { adaptiveBinaryIndices: boolean }): void;
+  get(lokiId: number, returnsPosition: true): [LogRow, number];
+  on(event: 'update', listener: (row: { $loki: number }) => void): void;
   insert(rows: LogRow[]): void;
   removeBatchByPositions(positions: number[]): null | undefined;
 }
@@ -49,19 +50,22 @@ function isInRanges(timeMs: number, ranges: readonly TimeRange[]): boolean {
   return ranges.some(range => timeMs >= range.fromMs && timeMs <= range.toMs);
 }
 
-/** Matching rows and their times. Reading a row misses the CPU cache, so each is read once. */
+/** Matching rows and their times. */
 interface Matches {
   readonly rows: LogRow[];
   readonly timesMs: number[];
 }
 
-/** Appends to `matches` those of `rows` that are in the selection and inside `bounds`. */
-type RowSelector = (rows: readonly LogRow[], bounds: TimeRange, matches: Matches) => void;
+/** Appends to `matches` the rows of `block` that are in the selection and inside `bounds`. */
+type RowSelector = (block: RowBlock, bounds: TimeRange, matches: Matches) => void;
 
 function createRowSelector(selection: RowSelection): RowSelector {
   const mask = createRangeMask(selection.timeRanges);
-  return (rows, bounds, matches) => {
+  return ({ rows, timesMs, searchText }, bounds, matches) => {
     const { generation, timeRanges, terms = [], band, qrzUploaded, includeDeleted } = selection;
+    if (!terms.every(term => searchText.includes(term))) {
+      return;
+    }
     const { buckets, bucketsPerMs, fromMs: originMs } = mask;
     const fromMs = Math.max(bounds.fromMs, mask.fromMs);
     const toMs = Math.min(bounds.toMs, mask.toMs);
@@ -70,7 +74,7 @@ function createRowSelector(selection: RowSelection): RowSelector {
 
     for (let index = 0; index < rows.length; index++) {
       const row = rows[index];
-      const timeMs = row.qso_date_ms;
+      const timeMs = timesMs[index];
       const isMatch =
         timeMs >= fromMs &&
         timeMs <= toMs &&
@@ -130,11 +134,14 @@ function sortMatches({ rows, timesMs }: Matches, order: SortOrder): LogRow[] {
  */
 export class LokiQueryEngine implements QueryEngine {
   readonly scanRowCount = 2500;
+  private readonly cache = new RowBlockCache(() => this.collection.data);
 
   private constructor(
     private readonly database: Database,
     private readonly collection: LokiCollection,
-  ) {}
+  ) {
+    collection.on('update', row => this.cache.invalidateRow(collection.get(row.$loki, true)[1]));
+  }
 
   static async create(database: Database): Promise<LokiQueryEngine> {
     const collection = await new Promise<LokiCollection>((resolve, reject) => {
@@ -152,21 +159,21 @@ export class LokiQueryEngine implements QueryEngine {
 
   async countRows(selection: RowSelection): Promise<number> {
     const matches: Matches = { rows: [], timesMs: [] };
-    createRowSelector(selection)(this.collection.data, ALL_TIME, matches);
+    const selectRows = createRowSelector(selection);
+    for (let index = 0; index < this.cache.countBlocks(); index++) {
+      selectRows(this.cache.getBlock(index), ALL_TIME, matches);
+    }
     return matches.rows.length;
   }
 
   async fetchRows(selection: RowSelection, order: SortOrder, limit: number): Promise<LogRow[]> {
-    const { data } = this.collection;
+    const blockCount = this.cache.countBlocks();
     const selectRows = createRowSelector(selection);
     let matches: Matches = { rows: [], timesMs: [] };
     let bounds = ALL_TIME;
-    for (let offset = 0; offset < data.length; offset += FETCH_BLOCK_ROW_COUNT) {
+    for (let index = 0; index < blockCount; index++) {
       // Rows are mostly stored oldest first, so this order narrows the bounds soonest.
-      const block =
-        order === 'asc'
-          ? data.slice(offset, offset + FETCH_BLOCK_ROW_COUNT)
-          : data.slice(-offset - FETCH_BLOCK_ROW_COUNT, data.length - offset);
+      const block = this.cache.getBlock(order === 'asc' ? index : blockCount - 1 - index);
       selectRows(block, bounds, matches);
       if (matches.rows.length >= 2 * limit) {
         bounds = findFirstRange(matches, order, limit);
@@ -177,9 +184,8 @@ export class LokiQueryEngine implements QueryEngine {
   }
 
   async scanSummaryRows(generation: number, onRows: RowHandler<SummaryRow>): Promise<void> {
-    const snapshot = this.collection.data.slice();
-    for (let offset = 0; offset < snapshot.length; offset += this.scanRowCount) {
-      const rows = snapshot.slice(offset, offset + this.scanRowCount);
+    for (let index = 0; index < this.cache.countBlocks(); index++) {
+      const { rows } = this.cache.getBlock(index);
       await onRows(rows.filter(row => row.generation === generation && !row.deleted));
     }
   }
@@ -198,8 +204,12 @@ export class LokiQueryEngine implements QueryEngine {
           positions.push(index);
         }
       }
+      if (positions.length === 0) {
+        return;
+      }
+      this.cache.invalidateAll();
       // LokiJS reports a failed removal by returning null.
-      if (positions.length > 0 && this.collection.removeBatchByPositions(positions) === null) {
+      if (this.collection.removeBatchByPositions(positions) === null) {
         throw new Error(`LokiJS failed to remove ${positions.length} rows`);
       }
     };

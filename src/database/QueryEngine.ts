@@ -25,7 +25,10 @@ export interface QueryEngine {
   findRows(rowIds: readonly string[]): Promise<LogRow[]>;
   countRows(selection: RowSelection): Promise<number>;
   fetchRows(selection: RowSelection, order: SortOrder, limit: number): Promise<LogRow[]>;
-  /** Delivers the rows that are not deleted, in any order, with at least the summary columns. */
+  /**
+   * Delivers the rows that are not deleted, in any order, with at least the summary columns.
+   * No batch may be deleted meanwhile.
+   */
   scanSummaryRows(generation: number, onRows: RowHandler<SummaryRow>): Promise<void>;
   insertRows(rows: LogRow[]): Promise<void>;
   /** Deletes some of the rows of other generations, and returns their count. */

@@ -99,3 +99,16 @@ test('pages and scans a log of 12,000 entries in order of time', async () => {
   expect(paged.map(entry => entry.qsoDateMs).reverse()).toEqual(expected);
   expect(scanned.map(entry => entry.qsoDateMs)).toEqual(expected);
 });
+
+test('a search finds an entry by its new callsign after an edit', async () => {
+  const repository = await openRepository();
+  await repository.insertEntries(
+    Array.from({ length: 600 }, (_, index) => createEntry(`${index}`)),
+  );
+  await repository.fetchPage({}, 10);
+
+  await repository.upsertEntries([createEntry('300', { call: 'G4NEW' })]);
+
+  const { entries } = await repository.fetchPage({ terms: ['G4NEW'] }, 10);
+  expect(entries).toMatchObject([{ id: '300' }]);
+});

@@ -1,6 +1,6 @@
 import type { LogEntryFields } from '@appTypes/LogEntry';
 
-export const DUPLICATE_WINDOW_MS = 120_000;
+const DUPLICATE_WINDOW_MS = 120_000;
 
 type ContactKey = Pick<LogEntryFields, 'call' | 'band' | 'mode' | 'qsoDateMs'>;
 

@@ -111,11 +111,12 @@ export class AdifImport {
   }
 
   private async loadExistingContacts(): Promise<void> {
-    const repository = await this.database.getRepository();
-    await repository.scanSummaries(contacts => {
-      contacts.forEach(contact => this.duplicates.addContact(contact));
-      return this.job.passCheckpoint();
-    });
+    await this.database.runExclusive(repository =>
+      repository.scanSummaries(contacts => {
+        contacts.forEach(contact => this.duplicates.addContact(contact));
+        return this.job.passCheckpoint();
+      }),
+    );
   }
 
   private addRecord(record: AdifRecord): void {

@@ -5,7 +5,7 @@ import { formatInteger } from '@utils/format';
 
 import { TimeSlicer } from './TimeSlicer';
 
-export const BYTES_PER_MEGABYTE = 1_000_000;
+const BYTES_PER_MEGABYTE = 1_000_000;
 const READ_SIZE_BYTES = 65_536;
 /** Text is parsed in pieces of this length, each a few milliseconds of work. */
 const PARSE_LENGTH = 16_384;

@@ -59,11 +59,12 @@ export class RestoreService implements Service {
   async countCurrentContacts(job: Job): Promise<number | null> {
     let contactCount = 0;
     try {
-      const repository = await this.database.getRepository();
-      await repository.scanSummaries(contacts => {
-        contactCount += contacts.length;
-        return job.passCheckpoint();
-      });
+      await this.database.runExclusive(repository =>
+        repository.scanSummaries(contacts => {
+          contactCount += contacts.length;
+          return job.passCheckpoint();
+        }),
+      );
       return contactCount;
     } catch (error) {
       if (error instanceof JobCancelledError || error instanceof NewerDatabaseError) {
