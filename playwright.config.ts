@@ -22,8 +22,19 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'e2e', testIgnore: 'screenshots/**' },
+    { name: 'e2e', testIgnore: ['screenshots/**', 'benchmarks/**'] },
     { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
+    {
+      name: 'benchmarks',
+      testDir: 'e2e/benchmarks',
+      // Hermes has no JIT.
+      use: {
+        launchOptions: {
+          ...CHROMIUM_OPTIONS,
+          args: [...CHROMIUM_OPTIONS.args, '--js-flags=--jitless'],
+        },
+      },
+    },
   ],
   webServer: {
     command: `vite build ${viteOptions} --logLevel error && vite preview ${viteOptions} --host 127.0.0.1 --port ${port} --strictPort`,
