@@ -42,19 +42,21 @@ export function ListRow({
   const content = (
     <>
       {icon && <Icon name={icon} color={isDestructive ? 'transmit' : 'textSecondary'} />}
-      <View style={styles.labels}>
-        <Text color={isDestructive ? 'transmit' : 'textPrimary'}>{title}</Text>
-        {subtitle ? (
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
+      <View style={styles.texts}>
+        <View style={styles.labels}>
+          <Text color={isDestructive ? 'transmit' : 'textPrimary'}>{title}</Text>
+          {subtitle ? (
+            <Text variant="caption" color="textSecondary">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {value ? (
+          <Text color="textSecondary" isMono={isValueMono} numberOfLines={2} style={styles.value}>
+            {value}
           </Text>
         ) : null}
       </View>
-      {value ? (
-        <Text color="textSecondary" isMono={isValueMono} numberOfLines={2} style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
       {accessory}
       {isSelected && <Icon name="check" color="accent" />}
       {hasChevron && <Icon name="chevronRight" size={20} />}
@@ -86,6 +88,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
   },
+  // A value that does not fit beside the title moves below it.
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+  },
   labels: { flexGrow: 1, flexShrink: 1 },
-  value: { maxWidth: '55%', textAlign: 'right' },
+  value: { flexShrink: 1 },
 });

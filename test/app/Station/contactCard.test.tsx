@@ -87,3 +87,19 @@ test('sends nothing after the background until the operator resumes', async () =
 
   expect(station.getTransmissions()).toEqual([{ slot: 3, text: 'K1ABC W9XYZ EN37' }]);
 });
+
+test('names the time of a message that is queued for a later slot', async () => {
+  const { services, station } = await renderStation();
+
+  await act(async () =>
+    services.transmit.setRequest({
+      text: 'W9XYZ TEST',
+      isFreeText: true,
+      isReplaceable: false,
+      parity: 'even',
+      slotStartMs: station.getSlotStartMs(4),
+    }),
+  );
+
+  expect(screen.getByLabelText('At 12:01:00')).toHaveTextContent(/W9XYZ TEST$/);
+});
