@@ -5,8 +5,8 @@ import { AdifParser, type AdifRecord } from '@core/adif/AdifParser';
 import { convertRecord, type InvalidRecordReason } from '@core/adif/convertRecord';
 import { DuplicateIndex } from '@core/log/DuplicateIndex';
 import { InvalidFileError } from '@core/log/InvalidFileError';
+import { deriveImportId, IMPORTED_UPDATED_AT_MS, resolveImportIds } from '@core/sync/importId';
 import { BATCH_SIZE } from '@database/LogRepository';
-import type { Clock } from '@platform/Clock';
 import type { PickedFile } from '@platform/FileStore';
 
 import { assertFileSize, type Job, JobCancelledError, readFileText } from './Job';
@@ -59,6 +59,7 @@ export class AdifImport {
   private readonly duplicates = new DuplicateIndex();
   /** One random id for the import and a counter: random bytes are slow to get on a phone. */
   private readonly idPrefix = createUuid().slice(0, -8);
+  private randomIdCount = 0;
   private batch: LogEntry[] = [];
   private recordCount = 0;
   private textLength = 0;
@@ -66,7 +67,6 @@ export class AdifImport {
 
   constructor(
     private readonly database: LogDatabase,
-    private readonly clock: Clock,
     private readonly job: Job,
   ) {}
 
@@ -138,8 +138,12 @@ export class AdifImport {
       return;
     }
     this.duplicates.addContact(contact);
-    const id = this.idPrefix + recordNumber.toString(16).padStart(8, '0');
-    this.batch.push({ ...contact, id, updatedAtMs: this.clock.getWallTimeMs(), deleted: false });
+    const id = deriveImportId(contact) ?? this.createRandomId();
+    this.batch.push({ ...contact, id, updatedAtMs: IMPORTED_UPDATED_AT_MS, deleted: false });
+  }
+
+  private createRandomId(): string {
+    return this.idPrefix + (++this.randomIdCount).toString(16).padStart(8, '0');
   }
 
   private countSkippedRecord(reason: SkipReason): void {
@@ -149,11 +153,16 @@ export class AdifImport {
   }
 
   private async writeBatch(): Promise<void> {
-    const entries = this.batch;
+    const { batch } = this;
     this.batch = [];
     await this.database.runExclusive(async repository => {
-      this.database.events.emit('changed', await repository.insertEntries(entries));
+      const stored = await repository.findEntries(batch.map(entry => entry.id));
+      const entries = resolveImportIds(batch, stored, () => this.createRandomId());
+      if (entries.length > 0) {
+        this.database.events.emit('changed', await repository.insertEntries(entries));
+      }
+      this.summary.addedCount += entries.length;
+      batch.slice(entries.length).forEach(() => this.countSkippedRecord('duplicate'));
     });
-    this.summary.addedCount += entries.length;
   }
 }

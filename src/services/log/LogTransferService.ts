@@ -52,6 +52,7 @@ export interface LogTransferDependencies {
 export class LogTransferService implements Service {
   readonly store = createStore<TransferState>(() => IDLE);
   private job: Job | null = null;
+  private isExportFilterAllowed = false;
 
   constructor(private readonly dependencies: LogTransferDependencies) {}
 
@@ -62,7 +63,7 @@ export class LogTransferService implements Service {
   }
 
   importAdif(): Promise<void> {
-    const { database, logbook, fileStore, clock } = this.dependencies;
+    const { database, logbook, fileStore } = this.dependencies;
     return this.runJob('import', async job => {
       const file = await fileStore.pickFile();
       if (!file) {
@@ -70,13 +71,20 @@ export class LogTransferService implements Service {
       }
       job.reportProgress(0);
       await logbook.retryUnsavedContacts();
-      const summary = await new AdifImport(database, clock, job).importFile(file);
+      const summary = await new AdifImport(database, job).importFile(file);
       return { status: 'imported', summary };
     });
   }
 
-  exportAdif(filter: LogFilter = {}): Promise<void> {
-    return this.shareFile('export', job => this.dependencies.exporter.writeAdif(filter, job));
+  setExportFilterAllowed(isAllowed: boolean): void {
+    this.isExportFilterAllowed = isAllowed;
+  }
+
+  /** Does nothing if `filter` has a condition while filters are not allowed, as in the free tier. */
+  async exportAdif(filter: LogFilter = {}): Promise<void> {
+    if (this.isExportFilterAllowed || Object.keys(filter).length === 0) {
+      await this.shareFile('export', job => this.dependencies.exporter.writeAdif(filter, job));
+    }
   }
 
   createBackup(): Promise<void> {

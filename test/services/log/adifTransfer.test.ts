@@ -143,6 +143,7 @@ test('rejects a file over the size limit without reading it', async () => {
 test('exports only the entries that match the filter', async () => {
   const { logTransfer, importText, getSharedText } = await startLog();
   await importText(createAdifRecord() + createAdifRecord({ CALL: 'G4ABC', BAND: '40m' }));
+  logTransfer.setExportFilterAllowed(true);
 
   await logTransfer.exportAdif({ band: '40m' });
 
