@@ -6,13 +6,14 @@ import { createDecodedStations } from '../../bench/map/createDecodedStations';
 import testLogins from '../../dev/testLogins.json';
 import {
   clickSharingToggle,
+  dragMap,
   getButton,
   getField,
   seedDecodeHistory,
   signIn,
 } from '../community/communityPage';
 import { test } from '../community/devServer';
-import { captureScreen } from '../support/captureScreen';
+import { captureLargeText, captureScreen, captureWithKeyboard } from '../support/captureScreen';
 import { openStation, openTab, selectDevOption } from '../support/preview';
 
 const IDENTITY = { callsign: 'PA0ABC', grid: 'JO22' };
@@ -66,7 +67,9 @@ test('map', async ({ page, serverUrl }) => {
   await page.getByRole('button', { name: /List/ }).click();
   await getButton(page, 'Show more').click();
   await page.getByRole('button', { name: /^VE1ABC, Canada/ }).click();
+  await dragMap(page, 45, 40);
   await captureScreen(page, 'map-station');
+  await captureLargeText(page, 'map-station');
   await getButton(page, 'Close').click();
   await getButton(page, 'Go to my station').click();
   await captureScreen(page, 'map');
@@ -78,6 +81,7 @@ test('map', async ({ page, serverUrl }) => {
   await getButton(page, 'Go to my station').click();
   await selectDevOption(page, 'network', 'offline');
   await captureScreen(page, 'map-offline');
+  await captureLargeText(page, 'map-offline');
 });
 
 test('empty map', async ({ page }) => {
@@ -98,6 +102,8 @@ test('account', async ({ page }) => {
   await captureScreen(page, 'account-sign-in');
   await signIn(page, 'pa0abc@example.com', 'wrong');
   await captureScreen(page, 'account-sign-in-error');
+  await captureLargeText(page, 'account-sign-in-error');
+  await captureWithKeyboard(page, 'account-sign-in', getField(page, 'Password'));
   await getButton(page, 'Create an account').click();
   await getField(page, 'New password').fill('long enough');
   await captureScreen(page, 'account-create');
@@ -111,4 +117,5 @@ test('account', async ({ page }) => {
   await captureScreen(page, 'account');
   await getButton(page, 'Delete account').click();
   await captureScreen(page, 'account-delete');
+  await captureWithKeyboard(page, 'account-delete', getField(page, 'Password'));
 });

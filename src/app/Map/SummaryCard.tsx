@@ -6,6 +6,7 @@ import { Text } from '@components/Text';
 import { Touchable } from '@components/Touchable';
 import { type MapStation, summarizeDecodes } from '@core/map/stations';
 import { MIN_TOUCH_SIZE, SPACING } from '@theme/layout';
+import { MAX_BAR_FONT_SCALE } from '@theme/typography';
 import { formatCount, formatDistance } from '@utils/format';
 
 interface SummaryCardProps {
@@ -36,10 +37,15 @@ export function SummaryCard({
 
   const labels = (
     <View style={styles.labels}>
-      <Text isBold isTabular>
+      <Text maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} isBold isTabular>
         {title}
       </Text>
-      <Text variant="caption" color="textSecondary" isTabular>
+      <Text
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        variant="caption"
+        color="textSecondary"
+        isTabular
+      >
         {detail}
       </Text>
     </View>
@@ -50,7 +56,7 @@ export function SummaryCard({
   return (
     <Touchable onPress={onListPress} style={styles.row}>
       {labels}
-      <Text variant="control" color="accent" isBold>
+      <Text maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} variant="control" color="accent" isBold>
         List
       </Text>
       <Icon name="chevronRight" size={20} color="accent" />
