@@ -16,7 +16,7 @@ import { useSetting } from '@hooks/useProfile';
 import { useRootNavigation } from '@hooks/useRootNavigation';
 import { useServices } from '@hooks/useServices';
 import { SPACING } from '@theme/layout';
-import { formatBand, formatCount, formatCountdown } from '@utils/format';
+import { formatBand, formatCount } from '@utils/format';
 
 import { RadioPage } from './RadioPage';
 import { HOP_BLOCKERS } from './radioText';
@@ -49,7 +49,7 @@ function BandSection(): ReactElement {
         label="Time on each band"
         value={dwellSec}
         {...DWELL_RANGE_SEC}
-        formatValue={seconds => `${formatCountdown(seconds * 1000)} min`}
+        formatValue={seconds => `${seconds / 60} min`}
         onChange={seconds => radioSettings.update({ dwellSec: seconds })}
       />
     </Section>
