@@ -49,7 +49,7 @@ export function CloudSyncScreen(): ReactElement {
         <ExplanationRow
           icon="log"
           title="One log"
-          text="New contacts, edits and deletions reach every device. If two devices change one contact, the later change is kept. Import a file on one device only, or you get its contacts twice."
+          text="New contacts, edits and deletions reach every device. If two devices change one contact, the later change is kept."
         />
         <ExplanationRow
           icon="backup"

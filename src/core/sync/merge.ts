@@ -6,7 +6,7 @@ import { formatSyncLine, parseSyncLine } from './syncFile';
  * Whether `candidate` replaces `current`, another version of the same entry. The order is total,
  * so every device selects the same version whatever the order of merging.
  */
-export function isNewerVersion(candidate: LogEntry, current: LogEntry): boolean {
+function isNewerVersion(candidate: LogEntry, current: LogEntry): boolean {
   if (candidate.updatedAtMs !== current.updatedAtMs) {
     return candidate.updatedAtMs > current.updatedAtMs;
   }

@@ -17,7 +17,7 @@ const entitlementSchema = z.object({
   checkedAtMs: z.number(),
 });
 
-export const FREE_ENTITLEMENT: Entitlement = {
+const FREE_ENTITLEMENT: Entitlement = {
   pro: false,
   source: 'none',
   receiptId: null,

@@ -48,6 +48,6 @@ export function createProServices({
 
   return {
     services: { entitlement, purchase, automation, scopedExport, qrzKey, qrzUpload, sync },
-    startOrder: [entitlement, automation, qrzKey, qrzUpload, sync],
+    startOrder: [entitlement, automation, scopedExport, qrzKey, qrzUpload, sync],
   };
 }

@@ -46,7 +46,7 @@ describe('features', () => {
     const { services, platform } = await startServices();
     await addContacts(services.logbook, [{}]);
 
-    await services.scopedExport.exportScope({ kind: 'band', band: '20m' });
+    await services.logTransfer.exportAdif({ band: '20m' });
 
     expect(platform.fileStore.sharedFiles).toEqual([]);
   });
