@@ -27,6 +27,4 @@ export async function renderApp({
 
 export async function openTab(user, name) {
   await user.press(screen.getByRole('tab', { name }));
-  // A FlashList on the new tab updates its state in the frame after it mounts.
-  await act(() => new Promise(requestAnimationFrame));
 }

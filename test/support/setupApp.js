@@ -12,5 +12,12 @@ const setRealTimeout = global.setTimeout;
 global.setTimeout = (callback, delayMs, ...args) =>
   setRealTimeout(delayMs === TAB_TRANSITION_MS ? () => act(callback) : callback, delayMs, ...args);
 
+// FlashList updates its state in the frame after it mounts. Importing Reanimated replaces
+// `requestAnimationFrame`, so this runs after the test file's imports.
+beforeAll(() => {
+  global.requestAnimationFrame = callback =>
+    setRealTimeout(() => act(() => void callback(performance.now())), 0);
+});
+
 // An upper bound for `findBy` and `waitFor` on a slow machine; passing tests never wait for it.
 configure({ asyncUtilTimeout: 20_000 });
