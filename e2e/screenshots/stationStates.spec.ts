@@ -77,6 +77,7 @@ test('an unplugged radio and unsaved settings', async ({ page }) => {
   await openStation(page, { permission: 'denied' });
   await enableTransmit(page);
   await openTab(page, 'Settings');
+  await captureLargeText(page, 'settings-transmitting');
   await page.getByRole('button', { name: /^Input/ }).click();
   const deviceOptions = page.getByRole('radio', { name: /^Simulated radio/ });
   await deviceOptions.first().click();

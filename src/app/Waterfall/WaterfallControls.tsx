@@ -136,5 +136,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   adjustments: { flexWrap: 'wrap' },
   stepper: { flexGrow: 1 },
-  findClear: { flex: 2, paddingHorizontal: SPACING.xs },
+  findClear: { flexGrow: 2, flexShrink: 1, paddingHorizontal: SPACING.xs },
 });
