@@ -23,6 +23,7 @@ export const PARAMETER_SCHEMAS = {
   getMicrophoneStatus: z.undefined(),
   requestMicrophone: z.undefined(),
   openMicrophoneSettings: z.undefined(),
+  grantUserActivation: z.undefined(),
   getItem: storeEntrySchema,
   setItem: storeEntrySchema.extend({ value: z.string() }),
   removeItem: storeEntrySchema,

@@ -37,6 +37,8 @@ import { createWindow } from './window';
 /** Replaced at build time. */
 declare const SERVER_URL: string | null;
 
+const CRASH_TITLE = 'Faintwave stopped unexpectedly';
+
 function createMainServices(window: BrowserWindow, radio: RadioController): MainServices {
   const createStore = (name: string): FileKeyValueStore =>
     new FileKeyValueStore(path.join(app.getPath('userData'), name));
@@ -55,6 +57,7 @@ function createMainServices(window: BrowserWindow, radio: RadioController): Main
     udpClient: new NodeUdpClient(systemClock),
     qrzClient: new HttpQrzClient({ url: QRZ_API_URL, clock: systemClock, fetch: net.fetch }),
     radio,
+    grantUserActivation: () => window.webContents.executeJavaScript('undefined', true),
     async chooseSavePath(fileName) {
       const defaultPath = path.join(app.getPath('documents'), fileName);
       const { canceled, filePath } = await dialog.showSaveDialog(window, { defaultPath });
@@ -66,7 +69,7 @@ function createMainServices(window: BrowserWindow, radio: RadioController): Main
 async function offerRestart(window: BrowserWindow): Promise<void> {
   const { response } = await dialog.showMessageBox(window, {
     type: 'error',
-    message: 'Faintwave stopped unexpectedly',
+    message: CRASH_TITLE,
     detail: 'Check that your radio is not transmitting. Your log is safe.',
     buttons: ['Restart', 'Quit'],
     cancelId: 1,
@@ -76,6 +79,11 @@ async function offerRestart(window: BrowserWindow): Promise<void> {
   } else {
     app.quit();
   }
+}
+
+function quitWithError(title: string, error: unknown): void {
+  dialog.showErrorBox(title, getErrorMessage(error));
+  app.quit();
 }
 
 async function startApp(): Promise<void> {
@@ -88,7 +96,14 @@ async function startApp(): Promise<void> {
   const { webContents } = window;
   const radio = new RadioController(new NodeSerialDriver(), systemClock);
   const handleRequest = createRequestHandler(createMainServices(window, radio));
-  bindRadioLifecycle(radio, { app, powerMonitor, webContents });
+  bindRadioLifecycle(radio, {
+    app,
+    mainProcess: process,
+    powerMonitor,
+    webContents,
+    window,
+    onFatalError: error => quitWithError(CRASH_TITLE, error),
+  });
   // The handler belongs to this window, which has no frames and never leaves APP_ORIGIN.
   webContents.ipc.handle(REQUEST_CHANNEL, (_, method, parameter) =>
     handleRequest(method, parameter),
@@ -96,21 +111,23 @@ async function startApp(): Promise<void> {
   const unsubscribe = radio.subscribe(event => webContents.send(RADIO_EVENT_CHANNEL, event));
   webContents.once('destroyed', unsubscribe);
   webContents.on('render-process-gone', () => void offerRestart(window));
-  app.on('second-instance', () => window.show());
+  const showWindow = (): void => window.show();
+  app.on('second-instance', showWindow);
+  window.once('closed', () => app.off('second-instance', showWindow));
   await window.loadURL(`${APP_ORIGIN}/`);
 }
 
 protocol.registerSchemesAsPrivileged([
-  { scheme: APP_SCHEME, privileges: { standard: true, secure: true, codeCache: true } },
+  {
+    scheme: APP_SCHEME,
+    privileges: { standard: true, secure: true, supportFetchAPI: true, codeCache: true },
+  },
 ]);
 app.on('window-all-closed', () => app.quit());
 
 // A second instance could open neither the log nor the serial port.
 if (app.requestSingleInstanceLock()) {
-  startApp().catch(error => {
-    dialog.showErrorBox('Faintwave could not start', getErrorMessage(error));
-    app.quit();
-  });
+  startApp().catch(error => quitWithError('Faintwave could not start', error));
 } else {
   app.quit();
 }

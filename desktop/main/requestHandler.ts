@@ -25,6 +25,8 @@ export interface MainServices {
   readonly udpClient: UdpClient;
   readonly qrzClient: QrzClient;
   readonly radio: RadioControl;
+  /** Lets the page call, for a few seconds, the APIs that require a user gesture. */
+  grantUserActivation(): Promise<void>;
   /** Shows the save dialog. Resolves with null if the user dismisses it. */
   chooseSavePath(fileName: string): Promise<string | null>;
 }
@@ -47,6 +49,7 @@ function createHandlers(services: MainServices): Handlers {
     getMicrophoneStatus: () => microphonePermission.getStatus(),
     requestMicrophone: () => microphonePermission.request(),
     openMicrophoneSettings: () => microphonePermission.openSystemSettings(),
+    grantUserActivation: () => services.grantUserActivation(),
     getItem: ({ store, key }) => stores[store].getItem(key),
     setItem: ({ store, key, value }) => stores[store].setItem(key, value),
     removeItem: ({ store, key }) => stores[store].removeItem(key),

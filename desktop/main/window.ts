@@ -1,22 +1,10 @@
 import path from 'node:path';
 
-import { app, BrowserWindow, Menu, nativeTheme, type Session, shell } from 'electron';
+import { app, BrowserWindow, Menu, nativeTheme, shell } from 'electron';
 
 import { WIDE_LAYOUT_MIN_WIDTH } from '@theme/layout';
 
-const ALLOWED_PERMISSIONS = ['media', 'speaker-selection', 'display-capture', 'persistent-storage'];
-
-function configureSession(session: Session): void {
-  session.setPermissionCheckHandler((_, permission) => ALLOWED_PERMISSIONS.includes(permission));
-  session.setPermissionRequestHandler((_, permission, respond, details) => {
-    const isCamera = 'mediaTypes' in details && details.mediaTypes?.includes('video');
-    respond(ALLOWED_PERMISSIONS.includes(permission) && !isCamera);
-  });
-  // A display stream must have video. Our own frame supplies it, so the screen is never captured.
-  session.setDisplayMediaRequestHandler(({ frame }, respond) =>
-    respond(frame ? { video: frame, audio: 'loopback' } : {}),
-  );
-}
+import { configureSession } from './configureSession';
 
 export function createWindow(): BrowserWindow {
   const window = new BrowserWindow({

@@ -52,7 +52,7 @@ export class IcomRadio {
   }
 
   async tune(freqHz: number): Promise<RadioStatus> {
-    if (await this.readPtt()) {
+    if ((await this.readPtt()) === ON) {
       throw new RadioError('transmitting', `freqHz ${freqHz} cannot be set while PTT is on`);
     }
     await this.bus.sendRequest(createSetRequest(SET_FREQUENCY, ...encodeFrequency(freqHz)));
@@ -72,14 +72,20 @@ export class IcomRadio {
 
   /** Rejects unless PTT reads back as off: an OK could be the late reply to an earlier request. */
   async unkey(): Promise<void> {
-    await this.sendOptionalRequest(createSetRequest(...PTT, OFF), { isUrgent: true });
-    if (await this.readPtt({ isUrgent: true })) {
+    const options = { isUrgent: true };
+    const isAccepted = await this.sendOptionalRequest(createSetRequest(...PTT, OFF), options);
+    const pttState = await this.readPtt(options);
+    if (pttState === ON) {
       throw new RadioError('transmitting', 'PTT is still on after PTT off');
+    }
+    if (!isAccepted && pttState === null && RADIO_MODELS[this.model].hasPtt) {
+      throw new RadioError('refused', 'PTT off and its read-back were both refused');
     }
   }
 
-  private async readPtt(options?: SendOptions): Promise<boolean> {
-    return (await this.sendOptionalRequest(readFirstByte(...PTT), options)) === ON;
+  /** Resolves with null if the radio does not report PTT. */
+  private readPtt(options?: SendOptions): Promise<number | null> {
+    return this.sendOptionalRequest(readFirstByte(...PTT), options);
   }
 
   private async readMode(): Promise<string> {

@@ -107,6 +107,12 @@ export class RadioController implements RadioControl {
     this.link?.ptt.forceRelease(fault);
   }
 
+  /** Reports a fault even between transmissions, which would otherwise resume on waking. */
+  suspend(): void {
+    this.unkey();
+    this.emitEvent({ type: 'pttFault', fault: 'suspended' });
+  }
+
   subscribe(listener: (event: RadioEvent) => void): Unsubscribe {
     return subscribeToEvent(this.events, 'event', listener);
   }

@@ -28,7 +28,9 @@ const network: NetworkMonitor = {
 };
 
 /** The main process answers the request with the system's loopback. */
-async function openLoopbackStream(): Promise<MediaStream> {
+async function openLoopbackStream(main: MainProcessClient): Promise<MediaStream> {
+  // getDisplayMedia requires a user gesture, and capture also starts at launch.
+  await main.callMethod('grantUserActivation');
   const stream = await navigator.mediaDevices.getDisplayMedia({
     audio: UNPROCESSED_AUDIO_CONSTRAINTS,
     video: true,
@@ -42,7 +44,7 @@ export async function createDesktopPlatform(main: MainProcessClient): Promise<Pl
   const audio = new LoopbackAudio({
     audioInput: new WebAudioInput(),
     audioDevices: new WebAudioDevices(),
-    loopbackInput: new WebAudioInput(openLoopbackStream),
+    loopbackInput: new WebAudioInput(() => openLoopbackStream(main)),
   });
 
   return {

@@ -33,6 +33,8 @@ export class SimulatedIcom {
   collisionCount = 0;
   /** This many of the next requests take effect, but get no reply. */
   lostReplyCount = 0;
+  /** This many of the next requests get NG, and have no effect. */
+  refusalCount = 0;
 
   /** Each change that a command made, such as `ptt on` or `freq 7074000`. */
   readonly changes: string[] = [];
@@ -71,6 +73,10 @@ export class SimulatedIcom {
   }
 
   private executeCommand(body: readonly number[]): number[] {
+    if (this.refusalCount > 0) {
+      this.refusalCount--;
+      return NG;
+    }
     const [command, ...data] = body;
     const isRead = data.length === (command >= 0x1a ? 1 : 0);
     if (command === 0x26 && this.isLegacy) {

@@ -1,19 +1,16 @@
-import { EventEmitter, once } from 'node:events';
+import { once } from 'node:events';
 
-import { bindRadioLifecycle } from '@desktop/main/radioLifecycle';
 import { PTT_STALL_TIMEOUT_MS, PTT_TIME_LIMIT_MS } from '@desktop/radio/PttGuard';
 import { PTT_RENEWAL_INTERVAL_MS } from '@platform/RadioControl';
 
-import { connectRadioRig, EXCHANGE_MS } from '../support/radio';
+import { bindLifecycleSources, connectRadioRig, EXCHANGE_MS } from '../support/radio';
 
 const PTT_ON = 'FE FE 94 E0 1C 00 01 FD';
 const PTT_OFF = 'FE FE 94 E0 1C 00 00 FD';
 
 async function keyRadio() {
   const rig = await connectRadioRig();
-  const app = Object.assign(new EventEmitter(), { quit: () => app.emit('quit') });
-  const sources = { app, powerMonitor: new EventEmitter(), webContents: new EventEmitter() };
-  bindRadioLifecycle(rig.controller, sources);
+  const sources = bindLifecycleSources(rig.controller);
   await rig.settle(rig.controller.key());
   expect(rig.icom.isTransmitting).toBe(true);
   const getFaults = () => rig.events.flatMap(event => event.fault ?? []);
@@ -58,6 +55,45 @@ test('quitting waits until PTT is released and the port is closed', async () => 
 
   expect(preventDefault).toHaveBeenCalled();
   expect(await stateAtQuit).toEqual([false, false]);
+});
+
+test('a Windows shutdown, which emits no will-quit, is delayed by quitting', async () => {
+  const { app, window } = await keyRadio();
+  const [preventDefault, onQuit] = [jest.fn(), jest.fn()];
+  app.on('quit', onQuit);
+
+  window.emit('query-session-end', { preventDefault });
+
+  expect(preventDefault).toHaveBeenCalled();
+  expect(onQuit).toHaveBeenCalled();
+});
+
+test('an uncaught exception is reported only after PTT is released', async () => {
+  const { app, clock, icom, mainProcess } = await keyRadio();
+  const reports = [];
+  app.on('fatalError', error => reports.push([error.message, icom.isTransmitting]));
+  icom.collisionCount = 1;
+
+  mainProcess.emit('uncaughtException', new Error('failure'));
+  await clock.advance(EXCHANGE_MS);
+
+  expect(reports).toEqual([['failure', false]]);
+});
+
+test('a refusal of both PTT off and its read-back is no confirmation', async () => {
+  const { clock, controller, icom } = await keyRadio();
+  icom.refusalCount = 2;
+
+  controller.unkey();
+  await clock.advance(EXCHANGE_MS);
+
+  expect(icom.isTransmitting).toBe(false);
+});
+
+test('a radio without PTT commands connects although it refuses them', async () => {
+  const { controller, settle } = await connectRadioRig({ model: 'IC-718' }, { refusalCount: 2 });
+
+  expect(await settle(controller.readStatus())).toMatchObject({ freqHz: 14_074_000 });
 });
 
 test('a renderer that stops renewing loses PTT', async () => {

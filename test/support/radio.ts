@@ -1,5 +1,8 @@
+import { EventEmitter } from 'node:events';
+
 import { DEFAULT_RADIO_SETTINGS, getConnection } from '@core/radio/settings';
 import { LoopbackAudio } from '@desktop/audio/LoopbackAudio';
+import { bindRadioLifecycle } from '@desktop/main/radioLifecycle';
 import { RadioController } from '@desktop/radio/RadioController';
 import { FakeAudioInput } from '@dev/fakes/FakeAudioInput';
 import { FakeClock } from '@dev/fakes/FakeClock';
@@ -40,6 +43,21 @@ export async function connectRadioRig(connection = {}, radioState = {}) {
   await rig.settle(rig.controller.connect({ ...CONNECTION, ...connection }));
   rig.serial.writtenFrames.length = 0;
   return rig;
+}
+
+/** Binds `controller` to emitters that stand in for Electron's, and returns them. */
+export function bindLifecycleSources(controller) {
+  const app = Object.assign(new EventEmitter(), { quit: () => app.emit('quit') });
+  const sources = {
+    app,
+    mainProcess: new EventEmitter(),
+    powerMonitor: new EventEmitter(),
+    webContents: new EventEmitter(),
+    window: new EventEmitter(),
+    onFatalError: error => app.emit('fatalError', error),
+  };
+  bindRadioLifecycle(controller, sources);
+  return sources;
 }
 
 export function createDesktopTestPlatform() {

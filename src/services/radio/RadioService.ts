@@ -3,6 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Unsubscribe } from '@appTypes/Unsubscribe';
 import { findBandName } from '@core/band';
+import type { StationProfile } from '@core/profile';
 import { getConnection, isPttUsed, type RadioSettings } from '@core/radio/settings';
 import { findRadioBlocker, type RadioStatus } from '@core/radio/status';
 import type { Platform } from '@platform/Platform';
@@ -75,12 +76,7 @@ export class RadioService implements Service {
       platform.radioControl.subscribe(event => this.handleEvent(event)),
       entitlement.subscribe(() => this.reconnect()),
       radioSettings.subscribe((current, previous) => this.handleSettingsChange(current, previous)),
-      profile.subscribe(({ dialFreqHz }, previous) => {
-        const isRadioThere = !this.isTuning && dialFreqHz === this.getStatus()?.freqHz;
-        if (dialFreqHz !== previous.dialFreqHz && !isRadioThere) {
-          void this.tuneRadio();
-        }
-      }),
+      profile.subscribe((current, previous) => this.handleProfileChange(current, previous)),
     );
     this.reconnect();
   }
@@ -141,6 +137,17 @@ export class RadioService implements Service {
     return link.state === 'connected' ? link.status : null;
   }
 
+  private handleProfileChange(current: StationProfile, previous: StationProfile): void {
+    const { dialFreqHz, isDialConfirmed } = current;
+    const isRadioOnDial = !this.isTuning && dialFreqHz === this.getStatus()?.freqHz;
+    if (isDialConfirmed && this.store.getState().link.state === 'failed') {
+      // Choosing a band confirms it, but the radio has not moved.
+      void this.dependencies.profile.update({ isDialConfirmed: false });
+    } else if (dialFreqHz !== previous.dialFreqHz && !isRadioOnDial) {
+      void this.tuneRadio();
+    }
+  }
+
   private handleSettingsChange(settings: RadioSettings, previous: RadioSettings): void {
     const isSameConnection = shallow(getConnection(settings), getConnection(previous));
     if (settings.isEnabled !== previous.isEnabled || !isSameConnection) {
@@ -188,6 +195,7 @@ export class RadioService implements Service {
     this.dependencies.station.transmit.halt();
     this.installKeyer();
     this.resetLink({ state: 'off' });
+    this.dependencies.station.receive.setDialKnown(true);
     void control.disconnect();
   }
 
@@ -195,15 +203,13 @@ export class RadioService implements Service {
     this.operationId++;
     this.isTuning = false;
     this.reconnectTimer.cancel();
-    this.dependencies.station.receive.setDialKnown(true);
     this.store.setState({ link });
   }
 
   private handleEvent(event: RadioEvent): void {
     const { control } = this;
     if (event.type === 'pttFault') {
-      this.dependencies.station.transmit.halt();
-      this.store.setState({ notice: { kind: event.fault } });
+      this.handlePttFault(event.fault);
     }
     if (!control || !this.getStatus()) {
       return;
@@ -212,6 +218,14 @@ export class RadioService implements Service {
       this.handleLinkFailure(control, event.code);
     } else if (event.type === 'status' && !this.isTuning) {
       this.followStatus(event.status);
+    }
+  }
+
+  private handlePttFault(fault: PttFault): void {
+    const { transmit } = this.dependencies.station;
+    if (fault !== 'suspended' || transmit.store.getState().isEnabled) {
+      transmit.halt();
+      this.store.setState({ notice: { kind: fault } });
     }
   }
 
@@ -228,7 +242,9 @@ export class RadioService implements Service {
   private followStatus(status: RadioStatus): void {
     const { profile, radioSettings, station } = this.dependencies;
     const blocker = findRadioBlocker(status, radioSettings.getSettings().model);
-    if (blocker && station.transmit.isTransmitting()) {
+    // The profile keeps its dial outside the bands, so TransmitService sees no change of tuning.
+    const hasLeftBands = blocker === 'outOfBand' && status.freqHz !== this.getStatus()?.freqHz;
+    if (hasLeftBands || (blocker && station.transmit.isTransmitting())) {
       station.transmit.halt();
     }
     if (!shallow(status, this.getStatus())) {

@@ -2,7 +2,7 @@ import { ICOM_MODES } from '@dev/fakes/SimulatedIcom';
 import { SYSTEM_AUDIO_DEVICE } from '@platform/SystemAudio';
 import { RECONNECT_DELAY_MS } from '@services/radio/RadioService';
 
-import { EXCHANGE_MS, startDesktop } from '../../support/radio';
+import { bindLifecycleSources, EXCHANGE_MS, startDesktop } from '../../support/radio';
 import { startServices } from '../../support/startServices';
 
 /** Queues a CQ for slot 2, and advances to `offsetMs` in it. */
@@ -77,6 +77,60 @@ describe('dial', () => {
     expect(services.profile.getProfile().isDialConfirmed).toBe(false);
     expect(services.history.store.getState().decodes).toEqual([]);
   });
+
+  test('stays unconfirmed when a band is chosen while the link is down', async () => {
+    const { serial, services, station } = await startDesktop();
+    serial.setPluggedIn(false);
+    await station.advance(EXCHANGE_MS);
+
+    services.tuning.selectDial(7_074_000);
+
+    expect(services.profile.getProfile().isDialConfirmed).toBe(false);
+  });
+
+  test('yields no decodes after the link failed during a retune', async () => {
+    const { icom, serial, services, station } = await startDesktop();
+
+    services.tuning.selectDial(7_074_000);
+    serial.setPluggedIn(false);
+    await station.receiveSlot({ messages: ['CQ K1ABC FN42'] });
+
+    expect(icom.freqHz).toBe(14_074_000);
+    expect(services.history.store.getState().decodes).toEqual([]);
+  });
+
+  test('yields decodes again once radio control is turned off', async () => {
+    const { icom, services, station } = await startDesktop();
+    icom.turnDial(27_265_000);
+    await station.advance(EXCHANGE_MS);
+
+    services.radioSettings.update({ isEnabled: false });
+    await station.receiveSlot({ messages: ['CQ K1ABC FN42'] });
+
+    expect(services.history.store.getState().decodes).toHaveLength(1);
+  });
+});
+
+describe('sleep', () => {
+  test.each([true, false])('between two calls ends them, with control on: %s', async isEnabled => {
+    const desktop = await startDesktop({ settings: { isEnabled } });
+    const { platform, services, station } = desktop;
+    await callCq(desktop, 20_000);
+
+    bindLifecycleSources(platform.radioControl).powerMonitor.emit('suspend');
+    await station.advanceToSlot(6);
+
+    expect(station.getTransmittedMessages()).toHaveLength(1);
+    expect(services.radio.store.getState().notice).toEqual({ kind: 'suspended' });
+  });
+
+  test('is not reported while TX Enable is off', async () => {
+    const { platform, services } = await startDesktop();
+
+    bindLifecycleSources(platform.radioControl).powerMonitor.emit('suspend');
+
+    expect(services.radio.store.getState().notice).toBeNull();
+  });
 });
 
 describe('PTT', () => {
@@ -120,6 +174,19 @@ describe('PTT', () => {
     await desktop.station.advance(2000);
 
     expect(desktop.icom.changes).toEqual([]);
+  });
+
+  test('stays off when the dial returns from outside the amateur bands', async () => {
+    const desktop = await startDesktop();
+    const { icom, station } = desktop;
+    await callCq(desktop, 20_000);
+
+    icom.turnDial(15_000_000);
+    await station.advance(EXCHANGE_MS);
+    icom.turnDial(14_074_000);
+    await station.advanceToSlot(6);
+
+    expect(icom.changes).toEqual(['ptt on', 'ptt off']);
   });
 
   test('is left to VOX when it is turned off', async () => {
