@@ -42,7 +42,7 @@ interface QueueEntry extends SendOptions {
   reject(error: RadioError): void;
 }
 
-export const REPLY_TIMEOUT_MS = 500;
+const REPLY_TIMEOUT_MS = 500;
 const COLLISION_DELAY_MS = 50;
 const MAX_ATTEMPT_COUNT = 3;
 

@@ -24,7 +24,7 @@ import type { SerialConnection, SerialDriver } from './SerialDriver';
 export const POLL_INTERVAL_MS = 1000;
 const BROADCAST_POLL_DELAY_MS = 50;
 /** How long a release of PTT may delay retuning or closing the port. */
-export const RELEASE_TIMEOUT_MS = 3000;
+const RELEASE_TIMEOUT_MS = 3000;
 
 interface Link {
   readonly serial: SerialConnection;
