@@ -1,22 +1,18 @@
 import { expect, test } from '@playwright/test';
 
-import { openTab } from '../support/preview';
 import {
   chooseFile,
   clickButton,
+  corruptDatabase,
   exportAdif,
   getEntryRow,
   importAdif,
   openLog,
   readDownload,
+  reloadLog,
   SAMPLE_ADIF,
   selectMenuItem,
 } from './logPage';
-
-async function reloadLog(page) {
-  await page.reload();
-  await openTab(page, 'Log');
-}
 
 test.beforeEach(async ({ page }) => {
   await openLog(page);
@@ -97,4 +93,18 @@ test('beside the list, the editor asks before another entry replaces its changes
   await clickButton(page, 'Discard');
 
   await expect(page.getByRole('textbox', { name: 'Callsign', exact: true })).toHaveValue('G4ABC');
+});
+
+test('a backup replaces a corrupt database, also after a reload', async ({ page }) => {
+  const backup = await readDownload(page, () => selectMenuItem(page, 'Backup'));
+  await corruptDatabase(page);
+  await reloadLog(page);
+  await expect(page.getByText('The log could not be read')).toBeVisible();
+
+  await chooseFile(page, 'Restore', backup);
+  await clickButton(page, 'Replace log and settings');
+  await expect(page.getByText('Backup restored')).toBeVisible();
+  await reloadLog(page);
+
+  await expect(page.getByRole('button', { name: /Contacts 3,/ })).toBeVisible();
 });

@@ -16,6 +16,26 @@ export async function openLog(page) {
   await openTab(page, 'Log');
 }
 
+export async function reloadLog(page) {
+  await page.reload();
+  await openTab(page, 'Log');
+}
+
+/** Overwrites the root record of LokiJS's IndexedDB database. It takes effect at the next load. */
+export function corruptDatabase(page) {
+  return page.evaluate(
+    () =>
+      new Promise(resolve => {
+        const request = indexedDB.open('faintwave');
+        request.onsuccess = () => {
+          const transaction = request.result.transaction('LokiIncrementalData', 'readwrite');
+          transaction.objectStore('LokiIncrementalData').put({ key: 'loki', value: '{' });
+          transaction.oncomplete = () => resolve(null);
+        };
+      }),
+  );
+}
+
 export function clickButton(page, name) {
   return page.getByRole('button', { name, exact: true }).click();
 }
@@ -26,7 +46,12 @@ export function getEntryRow(page, call) {
 
 export async function selectMenuItem(page, title) {
   await clickButton(page, 'Log menu');
-  await page.getByRole('button', { name: new RegExp(`^${title}`) }).click();
+  // A button behind the menu may start with the same word. The open menu is last in the document.
+  await page.getByRole('button', { name: /^Import ADIF/ }).waitFor();
+  await page
+    .getByRole('button', { name: new RegExp(`^${title}`) })
+    .last()
+    .click();
 }
 
 export async function chooseFile(page, menuTitle, text) {

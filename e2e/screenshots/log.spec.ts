@@ -1,14 +1,20 @@
+import { readFileSync } from 'node:fs';
+
 import { expect, test } from '@playwright/test';
 
 import {
   chooseFile,
   clickButton,
+  corruptDatabase,
   getEntryRow,
+  importAdif,
   openLog,
   readDownload,
+  reloadLog,
   selectMenuItem,
 } from '../log/logPage';
 import { captureScreen } from '../support/captureScreen';
+import { openPreview, openTab, selectDevOption } from '../support/preview';
 
 const STATIONS = [
   'JA1XYZ PM95',
@@ -18,6 +24,8 @@ const STATIONS = [
   'PJ4/K1ABC FK52',
   'OH2ABC KP20',
   'G4ABC IO91',
+  ...['VK6XYZ OF78', 'PY2XYZ GG66', 'DL1ABC JO62', 'VE7XYZ CN89', 'LU5XYZ GF05', 'ZL2ABC RE78'],
+  ...['TF3XYZ HP94', 'W6XYZ CM97', 'I2ABC JN45', 'SM5XYZ JO89', 'KH6ABC BL11', 'CT1XYZ IM58'],
 ];
 const FREQUENCIES = [
   '14.0755',
@@ -30,12 +38,13 @@ const FREQUENCIES = [
   '18.1012',
   '3.5741',
 ];
-const MODES = ['FT8', 'FT8', 'FT4', 'FT8', 'CW'];
+const MODES = ['FT8', 'FT8', 'FT4', 'FT8', 'FT8'];
+const TODAY_MS = new Date().setUTCHours(0, 0, 0, 0);
 const PHONE_SIZES = ['small', 'phone'];
 
 function createRecord(_, index) {
   const [call, grid] = STATIONS[index % STATIONS.length].split(' ');
-  const digits = new Date(Date.UTC(2026, 11, 20, 18) - index ** 1.3 * 3_100_000)
+  const digits = new Date(TODAY_MS + 18 * 3_600_000 - 86_400_000 - index ** 1.02 * 19_700_000)
     .toISOString()
     .replace(/\D/g, '');
   const fields = {
@@ -45,8 +54,8 @@ function createRecord(_, index) {
     MODE: MODES[index % MODES.length],
     QSO_DATE: digits.slice(0, 8),
     TIME_ON: digits.slice(8, 14),
-    RST_SENT: `-${10 + (index % 11)}`,
-    RST_RCVD: `+0${index % 7}`,
+    RST_SENT: `-${10 + ((index * 7) % 11)}`,
+    RST_RCVD: `${index % 4 ? '-' : '+'}0${1 + ((index * 5) % 9)}`,
     STATION_CALLSIGN: 'W9XYZ',
     MY_GRIDSQUARE: 'EN37',
     TX_PWR: '25',
@@ -102,4 +111,58 @@ test('log', async ({ page }) => {
 
   await chooseFile(page, 'Restore', ADIF);
   await captureScreen(page, 'log-restore-refused', PHONE_SIZES);
+});
+
+test('log import progress', async ({ page }) => {
+  await openLog(page);
+  // The fourth read of the file never completes.
+  await page.evaluate(() => {
+    const { arrayBuffer } = Blob.prototype;
+    let readCount = 0;
+    Blob.prototype.arrayBuffer = function readBlob() {
+      return ++readCount > 3 ? new Promise(() => {}) : arrayBuffer.call(this);
+    };
+  });
+
+  await chooseFile(page, 'Import ADIF', ADIF);
+  await expect(page.getByText(/^[6-9]\d%$/)).toBeVisible();
+  await captureScreen(page, 'log-progress');
+});
+
+test('log failures', async ({ page }) => {
+  await openLog(page);
+  await importAdif(page);
+  const backup = await readDownload(page, () => selectMenuItem(page, 'Backup'));
+  const journal = readFileSync('test/fixtures/log/pending-contacts-v1.json', 'utf8');
+  await page.evaluate(text => localStorage.setItem('pendingContacts', text), journal);
+
+  await openPreview(page, { permission: 'denied', storage: 'full' });
+  await openTab(page, 'Log');
+  await expect(page.getByText(/not in the log yet/).last()).toBeVisible();
+  await captureScreen(page, 'log-unsaved');
+
+  await corruptDatabase(page);
+  await reloadLog(page);
+  await expect(page.getByText('The log could not be read').first()).toBeVisible();
+  await captureScreen(page, 'log-unreadable');
+  await chooseFile(page, 'Restore', backup);
+  await captureScreen(page, 'log-restore-unreadable', PHONE_SIZES);
+  await clickButton(page, 'Replace log and settings');
+  await expect(page.getByText('Restore failed')).toBeVisible();
+  await captureScreen(page, 'log-restore-failed', PHONE_SIZES);
+  await clickButton(page, 'Done');
+
+  await selectDevOption(page, 'storage', 'working');
+  await chooseFile(page, 'Restore', backup);
+  await clickButton(page, 'Replace log and settings');
+  await expect(page.getByText('Backup restored')).toBeVisible();
+  await captureScreen(page, 'log-restored', PHONE_SIZES);
+
+  await page.evaluate(() => {
+    const value = { schemaVersion: 1000, replacementCount: 0 };
+    localStorage.setItem('logDatabase', JSON.stringify({ version: 1, value }));
+  });
+  await reloadLog(page);
+  await expect(page.getByText('Update Faintwave to open your log')).toBeVisible();
+  await captureScreen(page, 'log-newer', PHONE_SIZES);
 });
