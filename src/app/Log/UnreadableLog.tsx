@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@components/Button';
 import { EmptyState } from '@components/EmptyState';
+import { Text } from '@components/Text';
 import { useServices } from '@hooks/useServices';
 import { NewerDatabaseError } from '@services/log/DatabaseLocator';
 import { getErrorMessage } from '@utils/errors';
@@ -27,7 +29,7 @@ export function UnreadableLog({ error, onRetry }: UnreadableLogProps): ReactElem
       icon="error"
       tone="transmit"
       title="The log could not be read"
-      message={`New contacts are kept until it opens again. Check that the device has free storage. If that does not help, restore a backup. (${getErrorMessage(error)})`}
+      message="New contacts are kept until it opens again. Check that the device has free storage. If that does not help, restore a backup."
     >
       <Button label="Try again" onPress={onRetry} />
       <Button
@@ -35,6 +37,13 @@ export function UnreadableLog({ error, onRetry }: UnreadableLogProps): ReactElem
         variant="secondary"
         onPress={() => void logTransfer.prepareRestore()}
       />
+      <Text variant="caption" color="textSecondary" isCentered style={styles.details}>
+        Details: {getErrorMessage(error)}
+      </Text>
     </EmptyState>
   );
 }
+
+const styles = StyleSheet.create({
+  details: { maxWidth: 240 },
+});
