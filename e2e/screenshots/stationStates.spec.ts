@@ -88,7 +88,7 @@ test('an unplugged radio and unsaved settings', async ({ page }) => {
   });
   await deviceOptions.last().click();
   await selectDevOption(page, 'audio', 'microphone');
-  await expect(page.getByText(/^Not connected/).first()).toBeVisible();
+  await expect(page.getByText(/^Not connected. Reconnect/)).toBeVisible();
   await captureScreen(page, 'settings-audio-missing');
 
   await openTab(page, 'Station');
