@@ -73,6 +73,7 @@ module.exports = {
     'react/react-in-jsx-scope': 'off',
   },
   overrides: [
+    { files: ['*.mts'], parser: '@typescript-eslint/parser' },
     {
       files: ['*.ts', '*.tsx'],
       excludedFiles: ['test/**', 'e2e/**'],

@@ -14,6 +14,7 @@ import { SPACING } from '@theme/layout';
 import { ContactCard } from './ContactCard';
 import { DecodeTable } from './DecodeTable';
 import type { StationStackParamList } from './routes';
+import { StablePanel } from './StablePanel';
 import { StationBanners } from './StationBanners';
 
 type StationScreenProps = NativeStackScreenProps<StationStackParamList, 'Decodes'>;
@@ -25,13 +26,17 @@ export function StationScreen({ navigation }: StationScreenProps): ReactElement 
     <Screen>
       <StationHeader />
       <View style={[styles.panels, isWide && styles.widePanels]}>
-        {/* With the keyboard open, this panel gives up its height to the contact card. */}
-        <View style={styles.mainPanel}>
-          <StationBanners />
-          <AutomationBanner />
-          <BandHopStatus />
+        <StablePanel
+          header={
+            <>
+              <StationBanners />
+              <AutomationBanner />
+              <BandHopStatus />
+            </>
+          }
+        >
           <DecodeTable onOpenHistory={() => navigation.navigate('History')} />
-        </View>
+        </StablePanel>
         <View style={isWide && styles.sidePanel}>
           {isWide && <WaterfallPanel />}
           <ContactCard />
@@ -50,7 +55,6 @@ const useStyles = createThemedStyles(colors =>
       borderTopWidth: 1,
       borderTopColor: colors.border,
     },
-    mainPanel: { flex: 1, overflow: 'hidden' },
     sidePanel: { flex: 1.2, borderLeftWidth: 1, borderLeftColor: colors.border },
   }),
 );

@@ -2,6 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { type RefObject, useCallback, useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent, ViewProps } from 'react-native';
 
+import { useIsTouched } from '../useIsTouched';
 import type { TableRow } from './tableRows';
 
 /** A list that is scrolled less than this far counts as being at its top. */
@@ -21,7 +22,7 @@ interface RowFreeze<Value> {
 
 /** Holds a list's content still while a finger is on the list or it is scrolled back. */
 export function useRowFreeze<Value>(value: Value): RowFreeze<Value> {
-  const [isTouched, setIsTouched] = useState(false);
+  const { isTouched, touchHandlers } = useIsTouched();
   const [isScrolled, setIsScrolled] = useState(false);
   const [frozenValue, setFrozenValue] = useState(value);
   const isFrozen = isTouched || isScrolled;
@@ -34,19 +35,10 @@ export function useRowFreeze<Value>(value: Value): RowFreeze<Value> {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
     setIsScrolled(false);
   }, []);
-  const beginTouch = (): void => setIsTouched(true);
-  const endTouch = (): void => setIsTouched(false);
   return {
     displayed: isFrozen ? frozenValue : value,
     isScrolled,
-    touchHandlers: {
-      onTouchStart: beginTouch,
-      onTouchEnd: endTouch,
-      onTouchCancel: endTouch,
-      onPointerDown: beginTouch,
-      onPointerUp: endTouch,
-      onPointerLeave: endTouch,
-    },
+    touchHandlers,
     onScroll: event => setIsScrolled(event.nativeEvent.contentOffset.y > TOP_TOLERANCE),
     listRef,
     showLatest,
