@@ -97,6 +97,32 @@ func TestLiveClosesWhenTheTokenExpires(t *testing.T) {
 	assert.Equal(t, 4401, client.readCloseCode())
 }
 
+func TestLiveClosesOnEveryInstanceWhenTheSessionEnds(t *testing.T) {
+	tests := map[string]func(server *instance, session api.Session){
+		"sign-out": func(server *instance, session api.Session) {
+			server.send("POST", "/auth/sign-out", "", object{"refreshToken": session.RefreshToken}).requireStatus(204)
+		},
+		"password reset": func(server *instance, _ api.Session) {
+			code := server.requestMail("/auth/forgot-password", testEmail).Code
+			server.sendCode("/auth/reset-password", code, "new password").requireStatus(200)
+		},
+		"account deletion": func(server *instance, session api.Session) {
+			server.send("POST", "/account/delete", session.AccessToken, object{"password": testPassword}).requireStatus(204)
+		},
+	}
+	for name, endSession := range tests {
+		t.Run(name, func(t *testing.T) {
+			first := startServer(t)
+			session := first.createAccount(testEmail)
+			client := first.startInstance().openLive(session.AccessToken, "K1ABC")
+
+			endSession(first, session)
+
+			assert.Equal(t, 4401, client.readCloseCode())
+		})
+	}
+}
+
 func TestLiveLimitsConnectionsPerAccount(t *testing.T) {
 	server := startServer(t)
 	accessToken := server.createAccount(testEmail).AccessToken

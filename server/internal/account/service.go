@@ -12,6 +12,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"faintwave.app/server/internal/api"
+	"faintwave.app/server/internal/events"
 	"faintwave.app/server/internal/jobs"
 	"faintwave.app/server/internal/mailer"
 	"faintwave.app/server/internal/ratelimit"
@@ -36,6 +37,7 @@ type Account struct {
 // Options holds the dependencies of a Service.
 type Options struct {
 	DB          *gorm.DB
+	Bus         *events.Bus
 	Limiter     *ratelimit.Limiter
 	MailQueue   *jobs.Queue[MailJob]
 	Mailer      mailer.Sender
@@ -74,7 +76,7 @@ func (s *Service) createAccount(ctx context.Context, email, code, password strin
 }
 
 func (s *Service) resetPassword(ctx context.Context, email, code, password string) (api.Session, error) {
-	return s.redeemCode(ctx, purposeReset, email, code, password, func(tx *gorm.DB, passwordHash string) (Account, error) {
+	reply, err := s.redeemCode(ctx, purposeReset, email, code, password, func(tx *gorm.DB, passwordHash string) (Account, error) {
 		account, exists, err := findAccount(tx, email)
 		if err != nil {
 			return account, err
@@ -90,6 +92,11 @@ func (s *Service) resetPassword(ctx context.Context, email, code, password strin
 		}
 		return account, s.Limiter.ResetCount(ctx, passwordAttemptRule, email)
 	})
+	if err != nil {
+		return reply, err
+	}
+	s.publishRevocation(ctx, reply.Account.ID)
+	return reply, nil
 }
 
 func (s *Service) signIn(ctx context.Context, email, password string) (api.Session, error) {
@@ -150,12 +157,17 @@ func (s *Service) deleteAccount(ctx context.Context, accountID uuid.UUID, passwo
 	if err := s.RemovePresence(ctx, accountID); err != nil {
 		return err
 	}
-	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := tx.Delete(&mailedCode{}, "email = ?", account.Email).Error; err != nil {
 			return err
 		}
 		return tx.Delete(&account).Error
 	})
+	if err != nil {
+		return err
+	}
+	s.publishRevocation(ctx, accountID)
+	return nil
 }
 
 // checkPassword compares password, subject to the limit on consecutive failures for the address.

@@ -15,6 +15,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"faintwave.app/server/internal/api"
+	"faintwave.app/server/internal/events"
 )
 
 const (
@@ -124,7 +125,13 @@ func (s *Service) endSession(ctx context.Context, refreshToken string) error {
 	if deletion.Error != nil || deletion.RowsAffected == 0 {
 		return deletion.Error
 	}
+	s.publishRevocation(ctx, row.AccountID)
 	return s.RemovePresence(ctx, row.AccountID)
+}
+
+// publishRevocation makes every instance close the account's WebSockets. Call it after the deletion is committed.
+func (s *Service) publishRevocation(ctx context.Context, accountID uuid.UUID) {
+	s.Bus.Publish(ctx, events.Event{RevokedAccountID: accountID})
 }
 
 func (s *Service) issueTokens(account Account, sessionID uuid.UUID, refreshToken string) (api.Session, error) {

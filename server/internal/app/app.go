@@ -104,6 +104,7 @@ func (a *App) createServices() (err error) {
 	})
 	a.accounts, err = account.NewService(account.Options{
 		DB:             a.db,
+		Bus:            a.bus,
 		Limiter:        a.limiter,
 		MailQueue:      jobs.NewQueue[account.MailJob](a.redis, "mail", mailConcurrency, logger),
 		Mailer:         a.deps.Mailer,

@@ -7,6 +7,7 @@ import (
 	"fmt"
 	"log/slog"
 
+	"github.com/google/uuid"
 	"github.com/redis/go-redis/v9"
 
 	"faintwave.app/server/internal/api"
@@ -20,6 +21,8 @@ type Event struct {
 	IsPresenceChanged bool `json:"presence,omitempty"`
 	// ReportsByCall holds new reception reports by the sender's callsign.
 	ReportsByCall map[string][]api.HeardReport `json:"reports,omitempty"`
+	// RevokedAccountID names an account of which at least one session has ended.
+	RevokedAccountID uuid.UUID `json:"revoked,omitzero"`
 }
 
 // Bus publishes events to every instance, this one included.

@@ -11,6 +11,7 @@ import (
 	"time"
 
 	"github.com/gofiber/contrib/websocket"
+	"github.com/google/uuid"
 
 	"faintwave.app/server/internal/account"
 	"faintwave.app/server/internal/api"
@@ -80,13 +81,16 @@ func NewHub(accounts *account.Service, presence *presence.Service, heard *heard.
 	}
 }
 
-// HandleEvent forwards new reports at once and marks the online list for the next Update.
+// HandleEvent applies revocations and forwards new reports at once, and marks the online list for the next Update.
 func (h *Hub) HandleEvent(event events.Event) {
 	if event.IsPresenceChanged {
 		h.isPresenceChanged.Store(true)
 	}
 	h.mu.Lock()
 	defer h.mu.Unlock()
+	if event.RevokedAccountID != uuid.Nil {
+		h.closeAccount(event.RevokedAccountID)
+	}
 	for call, reports := range event.ReportsByCall {
 		for _, sub := range h.subscribersByCall[call] {
 			for chunk := range slices.Chunk(reports, heard.MaxReports) {
@@ -204,6 +208,15 @@ func (h *Hub) removeSubscriber(sub *subscriber) {
 		delete(h.subscribersByCall, sub.call)
 	}
 	h.connections.Done()
+}
+
+// closeAccount requires h.mu to be held. Clients whose session continues refresh it and reconnect.
+func (h *Hub) closeAccount(accountID uuid.UUID) {
+	for sub := range h.subscribers {
+		if sub.identity.AccountID == accountID {
+			sub.requestClose(closeUnauthorized)
+		}
+	}
 }
 
 // countConnections requires h.mu to be held.
