@@ -162,8 +162,12 @@ func TestReceiversHaveSeparateExporters(t *testing.T) {
 func (i *instance) uploadRefusedBatch(mode dev.CollectorMode) {
 	i.Collector.SetMode(mode)
 	i.uploadBatch(i.createAccount(testEmail).AccessToken, newBatch(i.newSpot("K1ABC")))
-	i.waitUntil("the collector refuses the batch", func() bool { return i.Collector.CountRefused() == 1 })
-	i.waitUntil("the job ends", func() bool { return i.countJobs() == 0 })
+	i.waitForRefusals(1)
+}
+
+func (e *environment) waitForRefusals(count int) {
+	e.waitUntil("the collector refuses the batch", func() bool { return e.Collector.CountRefused() == count })
+	e.waitUntil("the job ends", func() bool { return e.countJobs() == 0 })
 }
 
 func (e *environment) countJobs() int {
@@ -192,6 +196,37 @@ func TestBatchIsRetriedAfterTheCollectorFailsOrStalls(t *testing.T) {
 			assert.Zero(t, env.waitForBatches(1)[0].SequenceNumber)
 		})
 	}
+}
+
+// queueSecondBatch uploads spots five minutes after a refused batch, while the collector still fails.
+func (i *instance) queueSecondBatch(spots ...any) {
+	i.clock.advance(5 * time.Minute)
+	i.waitForRefusals(2)
+	i.uploadBatch(i.createAccessToken(testEmail), newBatch(spots...))
+	i.waitForRefusals(3)
+}
+
+func TestBatchesThatWaitedDuringAnOutageShareOneMessage(t *testing.T) {
+	server := startServer(t)
+	server.uploadRefusedBatch(dev.CollectorFail)
+	server.queueSecondBatch(server.newSpot("G4AAA"))
+
+	server.restoreCollector(server.cfg.PSKReporter.RetryDelay)
+
+	server.waitUntil("a message arrives", func() bool { return server.Collector.GetCollected("").BatchCount > 0 })
+	assert.Len(t, server.Collector.GetCollected("").Batches[0].Spots, 2)
+	server.waitForBatches(1)
+}
+
+func TestWaitingBatchesDoNotExceed500SpotsInOneMessage(t *testing.T) {
+	server := startServer(t)
+	server.uploadRefusedBatch(dev.CollectorFail)
+	server.queueSecondBatch(server.newSpots(500)...)
+
+	server.restoreCollector(server.cfg.PSKReporter.RetryDelay)
+
+	server.waitUntil("a message arrives", func() bool { return server.Collector.GetCollected("").BatchCount > 0 })
+	assert.Len(t, server.Collector.GetCollected("").Batches[0].Spots, 1)
 }
 
 func TestBatchSurvivesAServerRestart(t *testing.T) {

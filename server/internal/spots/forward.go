@@ -17,6 +17,10 @@ import (
 
 const (
 	maxRequeuedBatches = 500
+	// maxMergedBatches covers the uploads of pskreporter.MaxSpotAge.
+	maxMergedBatches = 10
+	// maxMessageSpots is the size of the largest batch, which fits PSK Reporter's message size.
+	maxMessageSpots = 500
 	// jobUniqueness keeps a backlog from being queued again on every retry delay.
 	jobUniqueness = 5 * time.Minute
 	leaseMargin   = 30 * time.Second
@@ -69,7 +73,7 @@ func (s *Service) RequeueDue(ctx context.Context) error {
 func (s *Service) ForwardBatch(ctx context.Context, job ForwardJob) error {
 	db := s.DB.WithContext(ctx)
 	batch := spotBatch{AccountID: job.AccountID, BatchID: job.BatchID}
-	pending := db.Limit(1).Find(&batch, "next_attempt_at IS NOT NULL")
+	pending := db.Omit("spots").Limit(1).Find(&batch, "next_attempt_at IS NOT NULL")
 	if pending.Error != nil || pending.RowsAffected == 0 {
 		return pending.Error
 	}
@@ -78,18 +82,37 @@ func (s *Service) ForwardBatch(ctx context.Context, job ForwardJob) error {
 		return err
 	}
 
-	// If another job forwarded the batch since it was read, History now excludes all of its spots.
-	if err := s.sendSpots(ctx, batch, &state); err != nil {
+	batchIDs, spots, err := loadPendingSpots(db, batch)
+	if err == nil {
+		err = s.sendSpots(ctx, batch, spots, &state)
+	}
+	if err != nil {
 		return errors.Join(err, s.DB.WithContext(context.WithoutCancel(ctx)).Model(&state).Update("locked_until", s.Now()).Error)
 	}
 
 	return db.Transaction(func(tx *gorm.DB) error {
-		if err := tx.Model(&batch).Updates(map[string]any{"spots": nil, "next_attempt_at": nil}).Error; err != nil {
+		forwarded := tx.Model(&spotBatch{}).Where("account_id = ? AND batch_id IN ?", batch.AccountID, batchIDs)
+		if err := forwarded.Updates(map[string]any{"spots": nil, "next_attempt_at": nil}).Error; err != nil {
 			return err
 		}
 		state.LockedUntil = s.Now()
 		return tx.Select("sequence_number", "history", "locked_until").Updates(&state).Error
 	})
+}
+
+// loadPendingSpots returns the ids and spots of the oldest unsent batches of batch's receiver that fit one message.
+// After an outage, one message per batch would exceed PSK Reporter's rate. A batch that does not fit stays pending.
+func loadPendingSpots(db *gorm.DB, batch spotBatch) (batchIDs []uuid.UUID, spots []pskreporter.Spot, err error) {
+	var pending []spotBatch
+	err = db.Where("account_id = ? AND receiver_call = ? AND receiver_grid = ?", batch.AccountID, batch.ReceiverCall, batch.ReceiverGrid).
+		Where("next_attempt_at IS NOT NULL").Order("created_at").Limit(maxMergedBatches).Find(&pending).Error
+	for _, next := range pending {
+		if len(spots)+len(next.Spots) > maxMessageSpots {
+			break
+		}
+		batchIDs, spots = append(batchIDs, next.BatchID), append(spots, next.Spots...)
+	}
+	return batchIDs, spots, err
 }
 
 // lockExporter creates or leases the receiver's exporter and reports false while another job holds it.
@@ -110,8 +133,8 @@ func (s *Service) lockExporter(db *gorm.DB, batch spotBatch) (exporter, bool, er
 }
 
 // sendSpots submits the spots that pass the age and duplicate rules, and advances state on success.
-func (s *Service) sendSpots(ctx context.Context, batch spotBatch, state *exporter) error {
-	spots, history := state.History.SelectSpots(batch.Spots, s.Now())
+func (s *Service) sendSpots(ctx context.Context, batch spotBatch, candidates []pskreporter.Spot, state *exporter) error {
+	spots, history := state.History.SelectSpots(candidates, s.Now())
 	if len(spots) == 0 {
 		return nil
 	}
