@@ -63,9 +63,15 @@ func (i *instance) send(method, path, accessToken string, body any, headers ...s
 	reply, err := httpClient.Do(request)
 	require.NoError(i.t, err)
 	defer func() { assert.NoError(i.t, reply.Body.Close()) }()
+	return readResponse(i.t, request, reply)
+}
+
+// readResponse reads reply and validates it against the contract.
+func readResponse(t *testing.T, request *http.Request, reply *http.Response) response {
+	t.Helper()
 	replyBody, err := io.ReadAll(reply.Body)
-	require.NoError(i.t, err)
-	result := response{t: i.t, status: reply.StatusCode, header: reply.Header, body: replyBody}
+	require.NoError(t, err)
+	result := response{t: t, status: reply.StatusCode, header: reply.Header, body: replyBody}
 	result.validate(request)
 	return result
 }

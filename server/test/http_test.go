@@ -1,7 +1,11 @@
 package test
 
 import (
-	"bytes"
+	"bufio"
+	"fmt"
+	"net"
+	"net/http"
+	"net/http/httptest"
 	"net/netip"
 	"strings"
 	"testing"
@@ -87,8 +91,18 @@ func TestKeyInAnotherLetterCaseCannotReplaceAValidatedValue(t *testing.T) {
 
 func TestOversizedBodyIsRefused(t *testing.T) {
 	server := startServer(t)
+	conn, err := new(net.Dialer).DialContext(t.Context(), "tcp", strings.TrimPrefix(server.url, "http://"))
+	require.NoError(t, err)
+	defer func() { assert.NoError(t, conn.Close()) }()
 
-	server.send("POST", "/spots", "", bytes.Repeat([]byte(" "), 256*1024+1)).requireError(413, api.ErrorCodePayloadTooLarge)
+	// The server closes without reading the body, so writing it could fail before the reply is read.
+	_, err = fmt.Fprintf(conn, "POST /spots HTTP/1.1\r\nHost: localhost\r\nContent-Length: %d\r\n\r\n", 256*1024+1)
+	require.NoError(t, err)
+	reply, err := http.ReadResponse(bufio.NewReader(conn), nil)
+	require.NoError(t, err)
+	defer func() { assert.NoError(t, reply.Body.Close()) }()
+
+	readResponse(t, httptest.NewRequestWithContext(t.Context(), "POST", "/spots", nil), reply).requireError(413, api.ErrorCodePayloadTooLarge)
 }
 
 func TestUnknownEndpointUsesTheErrorFormat(t *testing.T) {
