@@ -53,3 +53,23 @@ test('closes the station card on a press of the map', async ({ page }) => {
 
   await expect(page.getByRole('heading', { name: 'K5ABC' })).toBeHidden();
 });
+
+test('splits a cluster with a two-finger pinch', async ({ page }) => {
+  const box = await page.getByRole('button', { name: /^2 stations near/ }).boundingBox();
+  const center = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  const session = await page.context().newCDPSession(page);
+  const touch = (type, offsets) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: offsets.map((offset, id) => ({ id, x: center.x, y: center.y + offset })),
+    });
+
+  await touch('touchStart', [-10, 10]);
+  for (let offset = 20; offset <= 200; offset += 20) {
+    await touch('touchMove', [-offset, offset]);
+  }
+  await touch('touchEnd', []);
+
+  await expect(page.getByRole('button', { name: /^K1ABC/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^K2ABC/ })).toBeVisible();
+});
