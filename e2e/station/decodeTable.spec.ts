@@ -11,6 +11,6 @@ test('a banner does not move the row under a finger', async ({ page }) => {
 
   await selectDevOption(page, 'interruption', 'phone call');
 
-  await expect(page.getByText('Audio is interrupted')).toBeAttached();
+  await expect(page.getByText('Another app is using the audio')).toBeAttached();
   expect(await row.boundingBox()).toEqual(expectedBox);
 });
