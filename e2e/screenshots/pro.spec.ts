@@ -2,14 +2,15 @@ import { expect, test } from '@playwright/test';
 
 import { clickButton, importAdif, selectMenuItem } from '../log/logPage';
 import { buyPro, openSetting, openSilentStation, saveQrzKey } from '../pro/proPage';
-import { captureScreen } from '../support/captureScreen';
-import { openTab, selectDevOption } from '../support/preview';
+import { captureLargeText, captureScreen, captureWithKeyboard } from '../support/captureScreen';
+import { confirmBand, openTab, selectDevOption } from '../support/preview';
 
-const PHONE_SIZES = ['small', 'phone'];
+/** The Log tab mounts another layout at tablet width, which closes its sheets. */
+const SHEET_SIZES = ['small', 'phone'];
 
-async function captureWithText(page, name, text) {
+async function captureWithText(page, name, text, sizes) {
   await page.getByText(text).last().scrollIntoViewIfNeeded();
-  await captureScreen(page, name, PHONE_SIZES);
+  await captureScreen(page, name, sizes);
 }
 
 test('free tier and upgrade', async ({ page }) => {
@@ -17,7 +18,7 @@ test('free tier and upgrade', async ({ page }) => {
   await openTab(page, 'Log');
   await importAdif(page);
   await selectMenuItem(page, 'Export ADIF');
-  await captureWithText(page, 'pro-export-locked', 'More scopes with Pro');
+  await captureWithText(page, 'pro-export-locked', 'More scopes with Pro', SHEET_SIZES);
   await clickButton(page, 'Close');
   await openTab(page, 'Settings');
   await captureWithText(page, 'pro-settings-locked', 'Buy or restore');
@@ -29,6 +30,7 @@ test('free tier and upgrade', async ({ page }) => {
   await selectDevOption(page, 'billing', 'fail');
   await clickButton(page, 'Buy for €19.99');
   await captureWithText(page, 'pro-failed', 'Purchase failed');
+  await captureLargeText(page, 'pro-failed');
   await selectDevOption(page, 'billing', 'defer');
   await clickButton(page, 'Buy for €19.99');
   await captureWithText(page, 'pro-pending', 'Purchase pending');
@@ -44,12 +46,15 @@ test('free tier and upgrade', async ({ page }) => {
 
 test('automation and sync', async ({ page }) => {
   await openSilentStation(page);
+  await confirmBand(page);
   await buyPro(page);
   await page.getByRole('switch', { name: 'Auto-reply' }).click();
   await captureWithText(page, 'pro-settings', 'Unlocked');
   await openSetting(page, 'Message loop');
   await page.getByLabel('Loop message').fill('W9XYZ TEST');
-  await captureScreen(page, 'pro-loop', PHONE_SIZES);
+  await captureScreen(page, 'pro-loop');
+  await captureLargeText(page, 'pro-loop');
+  await captureWithKeyboard(page, 'pro-loop', page.getByLabel('Loop message'));
   await clickButton(page, 'Start loop');
   await page.getByRole('switch', { name: 'TX Enable' }).click();
   await captureScreen(page, 'pro-station');
@@ -69,30 +74,33 @@ test('export scopes and QRZ', async ({ page }) => {
   await openSilentStation(page);
   await buyPro(page);
   await openSetting(page, 'QRZ Logbook');
-  await captureScreen(page, 'pro-qrz-key', PHONE_SIZES);
+  await captureScreen(page, 'pro-qrz-key');
   await saveQrzKey(page);
-  await captureScreen(page, 'pro-qrz-saved', PHONE_SIZES);
+  await captureScreen(page, 'pro-qrz-saved');
 
   await openTab(page, 'Log');
   await importAdif(page);
   await selectMenuItem(page, 'Export ADIF');
   await page.getByRole('radio', { name: /^Band/ }).click();
-  await captureScreen(page, 'pro-export-band', PHONE_SIZES);
+  await captureScreen(page, 'pro-export-band', SHEET_SIZES);
   await page.getByRole('radio', { name: /^Date range/ }).click();
   await page.getByLabel('First day (UTC)').fill('27 June');
-  await captureScreen(page, 'pro-export-dates', PHONE_SIZES);
+  await captureScreen(page, 'pro-export-dates', SHEET_SIZES);
+  await captureLargeText(page, 'pro-export-dates');
+  await captureWithKeyboard(page, 'pro-export-dates', page.getByLabel('Last day (UTC)'));
   await clickButton(page, 'Close');
 
   await selectMenuItem(page, 'Upload to QRZ');
-  await captureWithText(page, 'pro-qrz-start', 'Not yet uploaded');
+  await captureWithText(page, 'pro-qrz-start', 'Not yet uploaded', SHEET_SIZES);
   await selectDevOption(page, 'qrz', 'refuse');
   await clickButton(page, 'Upload');
-  await captureWithText(page, 'pro-qrz-refused', 'Upload finished');
+  await captureWithText(page, 'pro-qrz-refused', 'Upload finished', SHEET_SIZES);
+  await captureLargeText(page, 'pro-qrz-refused');
   await clickButton(page, 'Done');
   await selectDevOption(page, 'qrz', 'no subscription');
   await selectMenuItem(page, 'Upload to QRZ');
   await clickButton(page, 'Upload');
-  await captureWithText(page, 'pro-qrz-stopped', 'Upload stopped');
+  await captureWithText(page, 'pro-qrz-stopped', 'Upload stopped', SHEET_SIZES);
   await selectDevOption(page, 'qrz', 'slow');
   await clickButton(page, 'Resume');
   await expect(page.getByText('1 of 3')).toBeVisible();

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Entitlement } from '@appTypes/Entitlement';
@@ -18,6 +18,9 @@ import { GUTTER, MAX_CONTENT_WIDTH, SPACING } from '@theme/layout';
 import { FEATURE_LABELS, type FeatureLabel } from './featureLabels';
 import { PurchaseBanner } from './PurchaseBanner';
 import { PurchaseButtons } from './PurchaseButtons';
+
+/** In a shorter window the logo would push the last feature out of view. */
+const MIN_HEIGHT_FOR_LOGO = 660;
 
 const SUBTITLES: Record<Entitlement['source'], string> = {
   none: 'Pay once. No subscription.',
@@ -43,6 +46,7 @@ export function ProScreen(): ReactElement {
   const navigation = useRootNavigation();
   const { entitlement, purchase } = useServices();
   const { pro, source } = useStore(entitlement.store, state => state.entitlement);
+  const hasLogo = useWindowDimensions().height >= MIN_HEIGHT_FOR_LOGO;
 
   useEffect(() => {
     void purchase.loadProduct();
@@ -53,8 +57,12 @@ export function ProScreen(): ReactElement {
       <View style={styles.body}>
         <ScrollContent>
           <View style={styles.heading}>
-            <Logo size={68} />
-            <Text role="heading" variant="title" isCentered style={styles.title}>
+            {hasLogo && (
+              <View style={styles.logo}>
+                <Logo size={68} />
+              </View>
+            )}
+            <Text role="heading" variant="title" isCentered>
               Faintwave Pro
             </Text>
             <Text color="textSecondary" isCentered>
@@ -88,8 +96,8 @@ export function ProScreen(): ReactElement {
 const styles = StyleSheet.create({
   body: { flex: 1 },
   close: { position: 'absolute', top: 0, right: SPACING.xs },
-  heading: { alignItems: 'center', gap: SPACING.xs, paddingTop: SPACING.lg },
-  title: { marginTop: SPACING.sm },
+  heading: { alignItems: 'center', gap: SPACING.xs, paddingHorizontal: SPACING.xl },
+  logo: { marginTop: SPACING.lg, marginBottom: SPACING.sm },
   feature: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
   featureLabels: { flex: 1 },
   actions: {

@@ -1,11 +1,14 @@
 import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ExplanationRow } from '@app/Settings/ExplanationRow';
 import type { LogEntry } from '@appTypes/LogEntry';
 import { ListRow } from '@components/ListRow';
 import { Section } from '@components/Section';
+import { Text } from '@components/Text';
 import { formatUtcDate } from '@core/log/fieldValues';
 import type { RefusedEntry } from '@services/pro/QrzUploadService';
+import { SPACING } from '@theme/layout';
 import { formatBand, formatInteger, formatUtcTime } from '@utils/format';
 
 import { type Explanation, explainRefusal } from './qrzText';
@@ -33,13 +36,24 @@ function describeEntry({ qsoDateMs, band, mode, myCall }: LogEntry): string {
   return [time, formatBand(band), mode, myCall && `as ${myCall}`].filter(Boolean).join(' · ');
 }
 
+function EntryRow({ entry }: { readonly entry: LogEntry }): ReactElement {
+  return (
+    <View accessible style={styles.entry}>
+      <Text isMono>{entry.call}</Text>
+      <Text variant="caption" color="textSecondary">
+        {describeEntry(entry)}
+      </Text>
+    </View>
+  );
+}
+
 function GroupSection({ title, message, entries }: RefusalGroup): ReactElement {
   const [visibleCount, setVisibleCount] = useState(FIRST_PAGE_SIZE);
   return (
     <Section>
       <ExplanationRow icon="warning" iconColor="mention" title={title} text={message} />
       {entries.slice(0, visibleCount).map(entry => (
-        <ListRow key={entry.id} title={entry.call} subtitle={describeEntry(entry)} />
+        <EntryRow key={entry.id} entry={entry} />
       ))}
       {entries.length > visibleCount && (
         <ListRow
@@ -69,3 +83,7 @@ export function RefusedEntries({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  entry: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+});
