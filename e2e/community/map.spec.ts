@@ -64,11 +64,14 @@ test('splits a cluster with a two-finger pinch', async ({ page }) => {
       touchPoints: offsets.map((offset, id) => ({ id, x: center.x, y: center.y + offset })),
     });
 
-  await touch('touchStart', [-10, 10]);
-  for (let offset = 20; offset <= 200; offset += 20) {
-    await touch('touchMove', [-offset, offset]);
+  // One pinch magnifies five times, after the gesture's slop, and the pins separate at about seven.
+  for (let pinchCount = 0; pinchCount < 2; pinchCount++) {
+    await touch('touchStart', [-10, 10]);
+    for (let offset = 20; offset <= 200; offset += 20) {
+      await touch('touchMove', [-offset, offset]);
+    }
+    await touch('touchEnd', []);
   }
-  await touch('touchEnd', []);
 
   await expect(page.getByRole('button', { name: /^K1ABC/ })).toBeVisible();
   await expect(page.getByRole('button', { name: /^K2ABC/ })).toBeVisible();
