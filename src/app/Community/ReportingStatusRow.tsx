@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { ListRow } from '@components/ListRow';
 import { useSetting } from '@hooks/useProfile';
 import { useServices } from '@hooks/useServices';
+import { SYSTEM_AUDIO_DEVICE } from '@platform/SystemAudio';
 import type { ReportingState } from '@services/community/ReportingService';
 import { formatCount, formatInteger } from '@utils/format';
 
@@ -25,10 +26,12 @@ export function ReportingStatusRow(): ReactElement {
   const { queue, lastBatch, hasLastAttemptFailed, isUnsaved } = useStore(reporting.store);
   const isSignedIn = useStore(account.store, state => state.email !== null);
   const isDialConfirmed = useSetting('isDialConfirmed');
+  const isSystemAudio = useSetting('inputDevice')?.id === SYSTEM_AUDIO_DEVICE.id;
   const isOnline = useIsOnline();
 
   const problem = [
     !isSignedIn && 'Sign in to send them.',
+    isSystemAudio && 'Stations decoded from System audio are not reported.',
     !isDialConfirmed && 'Confirm your frequency on Station to collect spots.',
     !isOnline && 'Offline. They are sent when you reconnect.',
     hasLastAttemptFailed && 'The last batch did not get through. It will be sent again.',

@@ -6,6 +6,7 @@ import { hasErrorCode } from '@api/ApiError';
 import type { SpotBatchRequest } from '@api/types';
 import type { Decode } from '@appTypes/Decode';
 import type { Unsubscribe } from '@appTypes/Unsubscribe';
+import type { StationProfile } from '@core/profile';
 import {
   assignBatch,
   createSpot,
@@ -16,6 +17,7 @@ import {
 } from '@core/spotQueue';
 import type { CancelTimer } from '@platform/Clock';
 import type { Platform } from '@platform/Platform';
+import { SYSTEM_AUDIO_DEVICE } from '@platform/SystemAudio';
 
 import { version as appVersion } from '../../../package.json';
 import type { ProfileService } from '../ProfileService';
@@ -54,6 +56,11 @@ interface Dependencies {
   readonly station: Pick<StationServices, 'clock' | 'receive'>;
 }
 
+/** A spot needs the dial frequency and our own receiver; system audio can be a recording or remote. */
+function isInputReportable({ isDialConfirmed, inputDevice }: StationProfile): boolean {
+  return isDialConfirmed && inputDevice?.id !== SYSTEM_AUDIO_DEVICE.id;
+}
+
 function createBatchRequest(batchId: string, spots: readonly QueuedSpot[]): SpotBatchRequest {
   return {
     batchId,
@@ -86,8 +93,8 @@ export class ReportingService implements Service {
   private isRunning = false;
   private isSending = false;
   private nextAttemptMonotonicMs = 0;
-  /** Audio from before this time was stamped with a dial frequency that nobody had confirmed. */
-  private dialConfirmedAtMs = 0;
+  /** Slots that start before this time contain audio that fails `isInputReportable`. */
+  private reportableSinceMs = 0;
 
   constructor(private readonly dependencies: Dependencies) {
     this.storedState = new StoredValue(dependencies.platform.keyValueStore, {
@@ -106,8 +113,8 @@ export class ReportingService implements Service {
       platform.network.subscribe(() => this.scheduleBatch()),
       account.store.subscribe(() => this.scheduleBatch()),
       profile.subscribe((current, previous) => {
-        if (current.isDialConfirmed && !previous.isDialConfirmed) {
-          this.dialConfirmedAtMs = station.clock.getNowMs();
+        if (isInputReportable(current) && !isInputReportable(previous)) {
+          this.reportableSinceMs = station.clock.getNowMs();
         }
         this.discardQueueIfOff();
       }),
@@ -161,13 +168,13 @@ export class ReportingService implements Service {
     const profile = this.dependencies.profile.getProfile();
     if (
       !profile.pskReportingOn ||
-      !profile.isDialConfirmed ||
+      !isInputReportable(profile) ||
       !this.dependencies.account.isAvailable()
     ) {
       return;
     }
     const spots = decodes
-      .filter(decode => decode.slotStartMs >= this.dialConfirmedAtMs)
+      .filter(decode => decode.slotStartMs >= this.reportableSinceMs)
       .flatMap(decode => createSpot(decode, profile) ?? []);
     if (spots.length > 0) {
       void this.saveState({ queue: enqueueSpots(this.getQueue(), spots) });

@@ -1,4 +1,5 @@
 import { REQUEST_TIMEOUT_MS } from '@api/ApiClient';
+import { SYSTEM_AUDIO_DEVICE } from '@platform/SystemAudio';
 import { BATCH_INTERVAL_MS, COLLECT_DELAY_MS } from '@services/community/ReportingService';
 import { createCqMessages, startSignedIn } from '@test/support/community';
 import { startServices } from '@test/support/startServices';
@@ -54,6 +55,21 @@ test('queues only slots that start after the dial frequency is confirmed', async
   await station.advanceToSlot(1, 5000);
 
   await services.profile.update({ isDialConfirmed: true });
+  await station.receiveSlot({ slot: 1, messages: ['CQ G4ABC IO91'] });
+  await station.receiveSlot({ slot: 2, messages: ['CQ JA1XYZ PM95'] });
+
+  expect(getQueue(services)).toMatchObject([{ call: 'JA1XYZ' }]);
+});
+
+test('queues only slots that start after system audio is turned off', async () => {
+  const { platform, services, station } = await startReporting({
+    inputDevice: SYSTEM_AUDIO_DEVICE,
+  });
+  platform.network.setOnline(false);
+  await station.receiveSlot({ slot: 0, messages: ['CQ K1ABC FN42'] });
+  await station.advanceToSlot(1, 5000);
+
+  await services.profile.update({ inputDevice: null });
   await station.receiveSlot({ slot: 1, messages: ['CQ G4ABC IO91'] });
   await station.receiveSlot({ slot: 2, messages: ['CQ JA1XYZ PM95'] });
 
