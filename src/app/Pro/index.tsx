@@ -14,6 +14,7 @@ import { Text } from '@components/Text';
 import { useRootNavigation } from '@hooks/useRootNavigation';
 import { useServices } from '@hooks/useServices';
 import { GUTTER, MAX_CONTENT_WIDTH, SPACING } from '@theme/layout';
+import { MAX_BAR_FONT_SCALE } from '@theme/typography';
 
 import { FEATURE_LABELS, type FeatureLabel } from './featureLabels';
 import { PurchaseBanner } from './PurchaseBanner';
@@ -62,7 +63,12 @@ export function ProScreen(): ReactElement {
                 <Logo size={68} />
               </View>
             )}
-            <Text role="heading" variant="title" isCentered>
+            <Text
+              role="heading"
+              variant="title"
+              isCentered
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               Faintwave Pro
             </Text>
             <Text color="textSecondary" isCentered>
