@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
 import type { LogEntryFields } from '@appTypes/LogEntry';
@@ -6,6 +7,7 @@ import { formatBand, formatUtcTime } from '@utils/format';
 import { convertFromAdifMode } from '../adif/modes';
 import { findBandByMHz } from '../band';
 import { normalizeCallsign } from '../callsign';
+import { findCountry } from '../country';
 import { findStandardDialHz } from '../dialFrequency';
 import { isValidGrid, normalizeGrid } from '../grid';
 import { profileSchema, type StationProfile } from '../profile';
@@ -15,9 +17,10 @@ import { formatUtcDate, parseFreqMHz, parseTimeOfDay, parseUtcDate } from './fie
 /** Wider than what FT8 can send: special-event callsigns are long, and some have no suffix. */
 const LOGGED_CALLSIGN = /^(?=.*\d)(?=.*[A-Z])(?=.{3,20}$)[A-Z0-9]+(\/[A-Z0-9]+)*$/;
 const MODE_NAME = /^[A-Z0-9][A-Z0-9 /-]{0,23}$/;
-const DAY_MS = 86_400_000;
 const CALLSIGN_HINT = 'Use letters, digits and /, like K1ABC or PJ4/K1ABC.';
 const GRID_HINT = 'Use a grid like FN42 or FN42hk.';
+/** ADIF fields that follow from the DXCC entity of the callsign. */
+const ENTITY_FIELDS = ['DXCC', 'COUNTRY', 'CONT', 'CQZ', 'ITUZ', 'PFX'];
 
 export interface EntryFormValues {
   call: string;
@@ -51,7 +54,7 @@ function checkDate(text: string, nowMs: number): string | null {
   if (dateMs === null) {
     return 'Use year-month-day, like 2027-01-31.';
   }
-  return dateMs > nowMs + DAY_MS ? 'This date is in the future.' : null;
+  return dateMs > nowMs + millisecondsInDay ? 'This date is in the future.' : null;
 }
 
 function checkReport(text: string): string | null {
@@ -177,6 +180,12 @@ function normalizeReport(text: string): string {
   return text.trim().replace(/[−–—]/g, '-');
 }
 
+function isSameEntity(leftCall: string, rightCall: string): boolean {
+  return (
+    leftCall === rightCall || findCountry(leftCall)?.dxccCode === findCountry(rightCall)?.dxccCode
+  );
+}
+
 /** Applies valid form values to `original`. Hidden fields stay unless a change contradicts them. */
 export function convertFormToFields(
   values: EntryFormValues,
@@ -198,7 +207,16 @@ export function convertFormToFields(
     delete extraFields.MY_SIG_INFO;
     Object.assign(extraFields, createParkFields(values.parkReference.trim().toUpperCase()));
   }
+  if (!isSameEntity(call, original.call)) {
+    ENTITY_FIELDS.forEach(name => delete extraFields[name]);
+  }
   const isSameTime = values.date === before.date && values.time === before.time;
+  if (!isSameTime) {
+    delete extraFields.QSO_DATE_OFF;
+  }
+  if (values.time !== before.time) {
+    delete extraFields.TIME_OFF;
+  }
   const typedTimeMs =
     (parseUtcDate(values.date.trim()) ?? 0) + (parseTimeOfDay(values.time.trim()) ?? 0);
 

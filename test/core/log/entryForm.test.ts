@@ -60,6 +60,31 @@ test('drops the submode when the mode changes', () => {
   expect(editFields(original, { mode: 'cw' }).extraFields).toEqual({ NAME: 'Ann' });
 });
 
+test('drops the entity fields when the callsign moves to another DXCC entity', () => {
+  const extraFields = { NAME: 'Ann', DXCC: '291', COUNTRY: 'United States', CQZ: '5' };
+  const original = createFields({ call: 'K1ABC', extraFields });
+
+  expect(editFields(original, { call: 'G1ABC' }).extraFields).toEqual({ NAME: 'Ann' });
+});
+
+test('keeps the entity fields when the callsign stays in its DXCC entity', () => {
+  const original = createFields({ call: 'K1ABC', extraFields: { DXCC: '291' } });
+
+  expect(editFields(original, { call: 'K1ABD' }).extraFields).toEqual({ DXCC: '291' });
+});
+
+test.each([
+  [{ date: '2026-06-28' }, { TIME_OFF: '120100' }],
+  [{ time: '14:00' }, {}],
+])('drops the end fields that the change %j contradicts', (changes, expected) => {
+  const original = createFields({
+    qsoDateMs: Date.UTC(2026, 5, 27, 12),
+    extraFields: { QSO_DATE_OFF: '20260627', TIME_OFF: '120100' },
+  });
+
+  expect(editFields(original, changes).extraFields).toEqual(expected);
+});
+
 test('stores a park as MY_SIG and MY_SIG_INFO', () => {
   expect(editFields(createFields(), { parkReference: 'us-0001' }).extraFields).toEqual({
     MY_SIG: 'POTA',
