@@ -1,4 +1,11 @@
-import { type ReactElement, useState } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useContext,
+  useState,
+} from 'react';
 
 import { QrzUploadSheet } from '@app/Pro/Qrz/QrzUploadSheet';
 import { useQrzMenuItem } from '@app/Pro/Qrz/useQrzMenuItem';
@@ -8,10 +15,21 @@ import { useServices } from '@hooks/useServices';
 
 import { TransferSheet } from './TransferSheet';
 
-/** The menu button, and the sheets of the actions that it offers. */
-export function LogMenu(): ReactElement {
+const OpenMenuContext = createContext<() => void>(() => {});
+
+export function LogMenuButton(): ReactElement {
+  const openMenu = useContext(OpenMenuContext);
+  return <IconButton icon="more" label="Log menu" size={26} onPress={openMenu} />;
+}
+
+/**
+ * The menu and the sheets of its actions. They are mounted above the list, which remounts when the
+ * window crosses WIDE_LAYOUT_MIN_WIDTH.
+ */
+export function LogMenuProvider({ children }: { readonly children: ReactNode }): ReactElement {
   const { logTransfer } = useServices();
   const [openSheet, setOpenSheet] = useState<'menu' | 'export' | 'qrz' | null>(null);
+  const openMenu = useCallback(() => setOpenSheet('menu'), []);
   const closeSheet = (): void => setOpenSheet(null);
   const qrzItem = useQrzMenuItem(() => setOpenSheet('qrz'));
 
@@ -44,11 +62,11 @@ export function LogMenu(): ReactElement {
   ];
 
   return (
-    <>
-      <IconButton icon="more" label="Log menu" size={26} onPress={() => setOpenSheet('menu')} />
+    <OpenMenuContext value={openMenu}>
+      {children}
       <MenuSheet isVisible={openSheet === 'menu'} title="Log" items={items} onClose={closeSheet} />
       <TransferSheet isChoosingScope={openSheet === 'export'} onCloseScope={closeSheet} />
       <QrzUploadSheet isVisible={openSheet === 'qrz'} onClose={closeSheet} />
-    </>
+    </OpenMenuContext>
   );
 }

@@ -17,7 +17,7 @@ import { GUTTER, SPACING } from '@theme/layout';
 import { formatCount } from '@utils/format';
 
 import { EntryList } from './EntryList';
-import { LogMenu } from './LogMenu';
+import { LogMenuButton } from './LogMenu';
 import { TotalTiles } from './TotalTiles';
 import { UnreadableLog } from './UnreadableLog';
 import { useEntryCount } from './useEntryCount';
@@ -111,7 +111,7 @@ export function LogPanel({
       actions={
         <>
           <IconButton icon="add" label="Add contact" size={26} onPress={() => onOpenEntry()} />
-          <LogMenu />
+          <LogMenuButton />
         </>
       }
     >

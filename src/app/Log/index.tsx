@@ -9,6 +9,7 @@ import { useStackScreenOptions } from '@hooks/useStackScreenOptions';
 import { createThemedStyles } from '@hooks/useTheme';
 
 import { EntryScreen } from './EntryScreen';
+import { LogMenuProvider } from './LogMenu';
 import { LogPanel } from './LogPanel';
 import type { LogParamList, LogScreenProps } from './navigation';
 import { StatisticsScreen } from './StatisticsScreen';
@@ -64,7 +65,11 @@ function SplitLayout({ state, navigation, children }: LayoutProps): ReactElement
 }
 
 function renderLayout(props: LayoutProps): ReactElement {
-  return <SplitLayout {...props} />;
+  return (
+    <LogMenuProvider>
+      <SplitLayout {...props} />
+    </LogMenuProvider>
+  );
 }
 
 function LogHomeScreen({ navigation }: LogScreenProps<'LogHome'>): ReactElement {

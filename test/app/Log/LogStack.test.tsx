@@ -1,10 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { BACKUP_FOOTER, formatBackupEntry, formatBackupHeader } from '@core/backup/backupFormat';
 import { schema } from '@database/schema';
 import { createTestPlatform } from '@test/support/createTestPlatform';
 import { createEntry, createFields, NOW_MS } from '@test/support/logFixtures';
-import { findEntryRow, renderLog } from '@test/support/logScreen';
+import { findEntryRow, renderLog, selectMenuItem } from '@test/support/logScreen';
 
 function pressButton(user, name) {
   return user.press(screen.getByRole('button', { name }));
@@ -144,4 +145,22 @@ test('asks for an update when a newer release has migrated the database', async 
   await renderLog([], { platform });
 
   expect(await screen.findByText('Update Faintwave to open your log')).toBeOnTheScreen();
+});
+
+describe('rotation', () => {
+  const initialWindow = Dimensions.get('window');
+  const setWindowWidth = width =>
+    act(() => Dimensions.set({ window: { ...initialWindow, width } }));
+  afterEach(() => setWindowWidth(initialWindow.width));
+
+  test('keeps the export sheet open when the layout becomes wide', async () => {
+    const { user } = await renderLog([{}]);
+    await selectMenuItem(user, 'Export ADIF');
+    await screen.findByRole('button', { name: 'More scopes with Pro' });
+
+    await setWindowWidth(1180);
+
+    expect(await screen.findByText('By month')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'More scopes with Pro' })).toBeOnTheScreen();
+  });
 });
