@@ -30,7 +30,10 @@ export interface EntitlementState {
   readonly isUnsaved: boolean;
 }
 
-type EntitlementPlatform = Pick<Platform, 'billing' | 'clock' | 'deviceKind' | 'keyValueStore'>;
+type EntitlementPlatform = Pick<
+  Platform,
+  'billing' | 'clock' | 'deviceKind' | 'keyValueStore' | 'systemAudio'
+>;
 
 /** Says which Pro features may be used. Pro is stored, so it needs no connection. */
 export class EntitlementService implements Service {
@@ -46,7 +49,9 @@ export class EntitlementService implements Service {
     private readonly platform: EntitlementPlatform,
     private readonly api: ApiClient,
   ) {
-    this.deviceFeatures = listDeviceFeatures(platform.deviceKind);
+    this.deviceFeatures = listDeviceFeatures(platform.deviceKind).filter(
+      feature => feature !== 'systemAudio' || platform.systemAudio !== null,
+    );
     this.storedEntitlement = new StoredValue(platform.keyValueStore, {
       key: 'entitlement',
       version: 1,

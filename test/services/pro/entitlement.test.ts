@@ -3,6 +3,7 @@ import { unavailableBilling } from '@platform/Billing';
 import { createTestPlatform } from '@test/support/createTestPlatform';
 import { waitForPromises } from '@test/support/logFixtures';
 import { addContacts, startProServices } from '@test/support/pro';
+import { createDesktopTestPlatform } from '@test/support/radio';
 import { startServices } from '@test/support/startServices';
 
 const RECEIPT = { store: 'apple', signedData: 'signed' };
@@ -29,11 +30,17 @@ describe('features', () => {
   test.each([
     ['ios', [...COMMON_FEATURES, 'cloudSync']],
     ['android', COMMON_FEATURES],
-    ['desktop', [...COMMON_FEATURES, 'radioControl', 'systemAudio', 'bandHopping']],
+    ['desktop', [...COMMON_FEATURES, 'radioControl', 'bandHopping']],
   ])('lists the features of %s', async (deviceKind, expected) => {
     const { entitlement } = await launchApp(createTestPlatform({ deviceKind }));
 
     expect(entitlement.deviceFeatures).toEqual(expected);
+  });
+
+  test('lists system audio on a desktop that can capture it', async () => {
+    const { entitlement } = await launchApp(createDesktopTestPlatform().platform);
+
+    expect(entitlement.deviceFeatures).toContain('systemAudio');
   });
 
   test('keeps a desktop feature locked on a phone with Pro', async () => {
