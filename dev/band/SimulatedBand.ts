@@ -126,11 +126,6 @@ export class SimulatedBand {
     return () => void this.heardListeners.delete(listener);
   }
 
-  dispose(): void {
-    this.audioInput.stop();
-    this.uplinkReceiver.stop();
-  }
-
   private createActivity(): BandActivity {
     const { mode, stations, random, missProbability } = this;
     return new BandActivity({ mode, profiles: stations, random, missProbability });

@@ -56,11 +56,6 @@ export class UplinkReceiver {
     }
   }
 
-  stop(): void {
-    this.options.host.stop();
-    this.resetState();
-  }
-
   private startHost(): void {
     if (this.isStarted) {
       return;

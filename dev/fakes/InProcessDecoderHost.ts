@@ -39,11 +39,4 @@ export class InProcessDecoderHost implements DecoderHost {
   stop(): void {
     this.worker = null;
   }
-
-  /** Ends the worker as the death of its process would. */
-  simulateTermination(reason: string): void {
-    const listener = this.worker?.listener;
-    this.stop();
-    listener?.onTerminated(reason);
-  }
 }

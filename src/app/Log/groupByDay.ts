@@ -1,9 +1,8 @@
 import { UTCDate } from '@date-fns/utc';
+import { millisecondsInDay } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 
 import type { LogEntry } from '@appTypes/LogEntry';
-
-const DAY_MS = 86_400_000;
 
 export type ListItem =
   | { type: 'day'; key: string; dayIndex: number }
@@ -11,7 +10,7 @@ export type ListItem =
 
 /** Whole UTC days since 1970. */
 export function getDayIndex(timeMs: number): number {
-  return Math.floor(timeMs / DAY_MS);
+  return Math.floor(timeMs / millisecondsInDay);
 }
 
 /** Inserts a heading before each UTC day of `entries`, which are sorted by time. */
@@ -34,7 +33,8 @@ export function formatDay(dayIndex: number, todayIndex: number): string {
   if (dayIndex === todayIndex - 1) {
     return 'Yesterday';
   }
-  const day = new UTCDate(dayIndex * DAY_MS);
-  const isThisYear = day.getFullYear() === new UTCDate(todayIndex * DAY_MS).getFullYear();
+  const day = new UTCDate(dayIndex * millisecondsInDay);
+  const isThisYear =
+    day.getFullYear() === new UTCDate(todayIndex * millisecondsInDay).getFullYear();
   return format(day, isThisYear ? 'EEEE d MMMM' : 'EEEE d MMMM yyyy');
 }

@@ -9,8 +9,7 @@ import {
 } from '@core/map/stations';
 import type { MapLayer } from '@core/map/types';
 import { useServices } from '@hooks/useServices';
-
-import { useStoreWhileFocused } from './useStoreWhileFocused';
+import { useStoreWhileFocused } from '@hooks/useStoreWhileFocused';
 
 export interface LayerOption {
   readonly layer: MapLayer;
@@ -30,8 +29,11 @@ interface MapStations {
 export function useMapStations(homeGrid: string): MapStations {
   const { decodedStations, presence } = useServices();
   useFocusEffect(useCallback(() => presence.observeLayers(), [presence]));
-  const decoded = useStoreWhileFocused(decodedStations.store).stations;
-  const { heard, online, onlineCount, status } = useStoreWhileFocused(presence.store);
+  const decoded = useStoreWhileFocused(decodedStations.store, state => state.stations);
+  const { heard, online, onlineCount, status } = useStoreWhileFocused(
+    presence.store,
+    state => state,
+  );
   const [isVisible, setIsVisible] = useState({ decoded: true, heard: true, online: true });
 
   const layers = useMemo(

@@ -1,18 +1,18 @@
 import { geoCircle } from 'd3-geo';
+import { millisecondsInDay } from 'date-fns/constants';
 import type { Polygon } from 'geojson';
 
 import type { Coordinates } from '../grid';
 import { flattenShape, type Line } from './geometry';
 
 const J2000_MS = Date.UTC(2000, 0, 1, 12);
-const DAY_MS = 86_400_000;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 /** System maps join vertices the shorter way around, so polygons must span under 180 degrees. */
 const STRIP_COUNT = 3;
 
 /** Returns where the sun is overhead, by the Astronomical Almanac's low-precision formulas. */
 export function getSubsolarPoint(timeMs: number): Coordinates {
-  const days = (timeMs - J2000_MS) / DAY_MS;
+  const days = (timeMs - J2000_MS) / millisecondsInDay;
   const meanAnomaly = (357.528 + 0.9856003 * days) * RADIANS_PER_DEGREE;
   const equationOfCenter = 1.915 * Math.sin(meanAnomaly) + 0.02 * Math.sin(2 * meanAnomaly);
   const eclipticLongitude = (280.46 + 0.9856474 * days + equationOfCenter) * RADIANS_PER_DEGREE;

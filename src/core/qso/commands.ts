@@ -132,7 +132,7 @@ export function cancelAll(state: SequencerState): SequencerState {
 }
 
 /** Cancels, and makes sure that no contact continues on another band, mode or callsign. */
-export function forgetContacts(state: SequencerState): SequencerState {
+export function clearContacts(state: SequencerState): SequencerState {
   const { qso } = cancelAll(state);
   return { ...IDLE_SEQUENCER, qso: qso && { ...qso, lastHeardSlotMs: null } };
 }

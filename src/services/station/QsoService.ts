@@ -77,7 +77,7 @@ export class QsoService implements Service {
       profile.subscribe((current, previous) => {
         if (hasStationChanged(current, previous)) {
           this.automaticText = null;
-          this.setState(commands.forgetContacts(this.state));
+          this.setState(commands.clearContacts(this.state));
         } else {
           this.setState(commands.followCqParity(this.state, current.cqParity));
         }

@@ -9,7 +9,7 @@ function startWithTimeServer(timeServer, profile) {
   return startStation({ platform, profile });
 }
 
-function hearLateStations(station, stationCount) {
+function receiveLateDecodes(station, stationCount) {
   const calls = STATION_CALLS.slice(0, stationCount);
   return station.hear(0, ...calls.map(call => ({ message: `CQ ${call}`, dtSec: 1.4 })));
 }
@@ -135,7 +135,7 @@ describe('without network time', () => {
   test('four stations are too few for a suggestion', async () => {
     const station = await startWithTimeServer({ isReachable: false });
 
-    await hearLateStations(station, 4);
+    await receiveLateDecodes(station, 4);
 
     expect(station.clock.store.getState().suggestion).toBeNull();
   });
@@ -143,7 +143,7 @@ describe('without network time', () => {
   test("the median of five stations' time offsets corrects RX and TX in one step", async () => {
     const station = await startWithTimeServer({ isReachable: false });
     const { audioOutput, decoderHost } = station.platform;
-    await hearLateStations(station, 5);
+    await receiveLateDecodes(station, 5);
 
     station.clock.applySuggestion();
     station.tap('CQ K1ABC');

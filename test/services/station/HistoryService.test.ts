@@ -4,7 +4,7 @@ import { startStation } from '@test/support/startStation';
 
 const getDecodes = station => station.history.store.getState().decodes;
 
-async function relaunch(station) {
+async function relaunchStation(station) {
   station.stop();
   await station.advance(0);
   const relaunched = await startStation({ platform: station.platform });
@@ -18,7 +18,7 @@ test('keeps decodes across a restart', async () => {
   const station = await startStation();
   await station.hear(0, 'CQ K1ABC FN42', 'K1ABC G0XYZ -10');
 
-  const relaunched = await relaunch(station);
+  const relaunched = await relaunchStation(station);
 
   expect(getDecodes(relaunched)).toEqual(station.getDecodes());
 });
@@ -26,10 +26,10 @@ test('keeps decodes across a restart', async () => {
 test('continues the stored history after a restart', async () => {
   const first = await startStation();
   await first.hear(0, 'CQ K1ABC FN42');
-  const second = await relaunch(first);
+  const second = await relaunchStation(first);
   await second.hear(1, 'CQ G0XYZ IO91');
 
-  const third = await relaunch(second);
+  const third = await relaunchStation(second);
 
   expect(getDecodes(third).map(({ fromCall }) => fromCall)).toEqual(['K1ABC', 'G0XYZ']);
 });
@@ -41,7 +41,7 @@ test('keeps exactly the newest decodes up to the limit', async () => {
     await station.hear(slot, ...messages);
   }
 
-  const relaunched = await relaunch(station);
+  const relaunched = await relaunchStation(station);
 
   expect(getDecodes(relaunched)).toHaveLength(HISTORY_DECODE_LIMIT);
   expect(getDecodes(relaunched).map(({ id }) => id)).toEqual(
@@ -54,7 +54,7 @@ test('reports an unreadable page and loads the others', async () => {
   await station.hear(0, 'CQ K1ABC FN42');
   station.platform.keyValueStore.items.set('decodeHistory.7', '{"version":1,"val');
 
-  const relaunched = await relaunch(station);
+  const relaunched = await relaunchStation(station);
 
   expect(relaunched.history.store.getState()).toMatchObject({
     problem: 'unreadable',
@@ -70,7 +70,7 @@ test('reports a failed write and repeats it with the next one', async () => {
   expect(station.history.store.getState().problem).toBe('unsaved');
 
   station.platform.keyValueStore.writeError = null;
-  const relaunched = await relaunch(station);
+  const relaunched = await relaunchStation(station);
 
   expect(getDecodes(relaunched)).toHaveLength(2);
 });
@@ -82,7 +82,7 @@ test('clear removes the stored history', async () => {
 
   await station.history.clear();
 
-  expect(getDecodes(await relaunch(station))).toEqual([]);
+  expect(getDecodes(await relaunchStation(station))).toEqual([]);
 });
 
 test.each([

@@ -44,7 +44,7 @@ export function useMapGestures({
   }, [camera]);
   useEffect(() => () => cancelRedraw.current?.(), []);
 
-  function redraw(): void {
+  function redrawMap(): void {
     cancelRedraw.current?.();
     cancelRedraw.current = null;
     // One React batch draws the new camera and removes the transform, so nothing flickers.
@@ -55,11 +55,11 @@ export function useMapGestures({
   function moveCamera(next: MapCamera): void {
     latestCamera.current = next;
     if (!isCoveredByDrawnArea(next, camera, size)) {
-      redraw();
+      redrawMap();
     }
     setMovedCamera(next);
     cancelRedraw.current?.();
-    cancelRedraw.current = clock.startTimer(redraw, REDRAW_DELAY_MS);
+    cancelRedraw.current = clock.startTimer(redrawMap, REDRAW_DELAY_MS);
   }
 
   const pan = usePanGesture({
@@ -74,7 +74,7 @@ export function useMapGestures({
       hasTouchMoved.current = true;
       moveCamera(panCamera(latestCamera.current, { x: changeX, y: changeY }, size));
     },
-    onDeactivate: redraw,
+    onDeactivate: redrawMap,
   });
   const pinch = usePinchGesture({
     testID: 'map-pinch',
@@ -83,7 +83,7 @@ export function useMapGestures({
       hasTouchMoved.current = true;
       moveCamera(zoomCamera(latestCamera.current, scaleChange, size, { x: focalX, y: focalY }));
     },
-    onDeactivate: redraw,
+    onDeactivate: redrawMap,
   });
 
   return {
