@@ -8,7 +8,7 @@ import { CandidateDecoder, type Detection } from './CandidateDecoder';
 import type { SlotPriors } from './decoding/CodewordSearch';
 import { convertSampleToDt, type FrameFormat, SAMPLES_PER_SYMBOL } from './frameFormat';
 import { GapDetector } from './gaps/GapDetector';
-import { type AudioGap, repairGaps } from './gaps/repairGaps';
+import { type AudioGap, backdateGap, repairGaps } from './gaps/repairGaps';
 import type { SearchTarget } from './priors/expectations';
 import { MessagePrior } from './priors/MessagePrior';
 import { predictSameSlot } from './priors/StationHistory';
@@ -45,6 +45,8 @@ export interface StageInput {
   readonly plan: StagePlan;
   /** 12 kHz audio from the start of the slot. */
   readonly audio: Float32Array;
+  /** Silence in `audio` that may lie later than the dropped audio that it replaces. */
+  readonly timestampGap: AudioGap | undefined;
   readonly templates: readonly MessageTemplate[];
   /** Searched before anything else, and again after the passes. */
   readonly partnerTargets: readonly SearchTarget[];
@@ -93,6 +95,21 @@ export class SlotDecoder {
 
   /** The steps may be abandoned at any pause; a later stage then continues from that state. */
   *runStage(input: StageInput): Steps {
+    yield* this.runPasses(input);
+    if (input.plan.name === 'final' && input.timestampGap) {
+      this.gaps = backdateGap(input.timestampGap);
+      yield* this.restartPasses(input);
+    }
+  }
+
+  /** Rebuilds the spectrum after `gaps` has changed. Messages already emitted are not repeated. */
+  private *restartPasses(input: StageInput): Steps {
+    const { plan } = input;
+    this.clearSpectrum();
+    yield* this.runPasses({ ...input, plan: { ...plan, passes: [RESTART_PASS, ...plan.passes] } });
+  }
+
+  private *runPasses(input: StageInput): Steps {
     const { spectrum, canceller } = this;
     const { plan, partnerTargets } = input;
     yield* spectrum.appendAudio(repairGaps(input.audio, this.gaps));
@@ -109,10 +126,7 @@ export class SlotDecoder {
       const previousCount = canceller.signals.length;
       yield* this.runPass(pass, input.priorityFreqHz, index === plan.passes.length - 1);
       if (index === 0 && (yield* this.detectGap())) {
-        return yield* this.runStage({
-          ...input,
-          plan: { ...plan, passes: [RESTART_PASS, ...plan.passes] },
-        });
+        return yield* this.restartPasses(input);
       }
       if (pass.searchesPredictions) {
         yield* this.searchTargets(input.predictedTargets);
@@ -132,7 +146,7 @@ export class SlotDecoder {
     this.failedAttempts.clear();
   }
 
-  /** Returns true if a gap was found; the spectrum must then be rebuilt from the repaired audio. */
+  /** Returns true if a gap was found and added to `gaps`. */
   private *detectGap(): Steps<boolean> {
     if (this.gaps.length >= MAX_GAP_COUNT) {
       return false;
@@ -142,7 +156,6 @@ export class SlotDecoder {
       return false;
     }
     this.gaps.push(gap);
-    this.clearSpectrum();
     return true;
   }
 
@@ -213,9 +226,11 @@ export class SlotDecoder {
       return;
     }
     this.emittedPayloads.add(payload);
-    const { general, informed } = predictSameSlot(payload);
-    priors.general.addTemplates(general);
-    priors.informed.addTemplates(informed);
+    if (!isAssisted) {
+      const { general, informed } = predictSameSlot(payload);
+      priors.general.addTemplates(general);
+      priors.informed.addTemplates(informed);
+    }
     const freqHz = spectrum.getFreqHz(baseBin, alignment.freqTones);
     this.onDecode({
       payload,

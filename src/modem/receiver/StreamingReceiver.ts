@@ -178,6 +178,7 @@ export class StreamingReceiver {
     return {
       plan,
       audio: audio.samples.subarray(0, endIndex),
+      timestampGap: audio.timestampGap,
       templates: [
         ...(myCall ? createMyCallTemplates(myCall) : []),
         ...(partner?.templates ?? []),

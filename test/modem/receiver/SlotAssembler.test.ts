@@ -46,6 +46,12 @@ test('follows a sample clock that is 500 ppm slow without a gap inside any slot'
   );
 });
 
+test('does not reopen a slot after a backward step across its end', () => {
+  const slots = assembleSlots([SLOT_MS - 100, SLOT_MS, SLOT_MS - 100, SLOT_MS]);
+
+  expect(slots.map(({ slotStartMs }) => slotStartMs)).toEqual([0, SLOT_MS]);
+});
+
 test('stores NaN and infinite samples as 0', () => {
   const [slot] = assembleSlots([0], Float32Array.of(NaN, Infinity, 0.5));
 

@@ -1,5 +1,7 @@
+import { CaptureTimeline } from '@core/CaptureTimeline';
 import { SeededRandom } from '@dev/band/SeededRandom';
 import { generateSpacedBand } from '@dev/signals/generateBand';
+import { dropAudio } from '@dev/signals/impairments';
 import { MODE_PARAMETERS, MODES } from '@modem/mode';
 import { runAllSteps, warmUpReceiver } from '@modem/receiver';
 import { createReceiver, createSlot, getMessages, SLOT_START_MS } from './receiverFixtures';
@@ -107,6 +109,20 @@ test('drops the oldest slots of a burst instead of building a backlog', () => {
 
   expect(decodes.map(({ slotStartMs }) => (slotStartMs - SLOT_START_MS) / 7500)).toEqual([3, 4, 5]);
   expect(stageEnds.filter(({ stage }) => stage === 'final')).toHaveLength(6);
+});
+
+test('decodes across a dropped chunk that the capture timestamps report late', () => {
+  const { receiver, decodes } = createReceiver('FT4');
+  const samples = dropAudio(createSlot('FT4', [{ ...CQ, snrDb: -16 }]), 2, 0.1);
+  const timeline = new CaptureTimeline();
+
+  for (let offset = 0; offset < samples.length; offset += 1200) {
+    const arrivalMs = SLOT_START_MS + offset / 12 + (offset < 24000 ? 100 : 200);
+    receiver.pushAudio(samples.subarray(offset, offset + 1200), timeline.addChunk(100, arrivalMs));
+    runAllSteps(receiver);
+  }
+
+  expect(getMessages(decodes)).toEqual([CQ.text]);
 });
 
 test('decodes a slot whose start was missed', () => {

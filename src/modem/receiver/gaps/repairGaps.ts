@@ -1,3 +1,8 @@
+import { MODEM_SAMPLE_RATE_HZ } from '../../mode';
+
+/** `CaptureTimeline` reports dropped audio this long afterwards, once its window has passed the gap. */
+const CAPTURE_TIMESTAMP_LAG_SEC = 1.85;
+
 /** In audio samples. A negative length means that audio was inserted rather than dropped. */
 export interface AudioGap {
   readonly index: number;
@@ -7,6 +12,15 @@ export interface AudioGap {
 /** Returns `audio` with its timing restored. Each gap's index refers to the audio before its repair. */
 export function repairGaps(audio: Float32Array, gaps: readonly AudioGap[]): Float32Array {
   return gaps.reduce(repairGap, audio);
+}
+
+/** Returns the repairs that move the silence of a timestamp jump back to where capture dropped it. */
+export function backdateGap({ index, length }: AudioGap): AudioGap[] {
+  const lag = Math.round(CAPTURE_TIMESTAMP_LAG_SEC * MODEM_SAMPLE_RATE_HZ);
+  return [
+    { index, length: -length },
+    { index: Math.max(index - lag, 0), length },
+  ];
 }
 
 function repairGap(audio: Float32Array, { index, length }: AudioGap): Float32Array {

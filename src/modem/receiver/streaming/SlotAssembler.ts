@@ -4,6 +4,7 @@
  * signal. A larger step is dropped audio, and is filled with silence so that the timing is kept.
  */
 import { MODEM_SAMPLE_RATE_HZ } from '../../mode';
+import type { AudioGap } from '../gaps/repairGaps';
 
 export const AUDIO_SAMPLES_PER_MS = MODEM_SAMPLE_RATE_HZ / 1000;
 const MAX_JITTER_SAMPLES = 10 * AUDIO_SAMPLES_PER_MS;
@@ -18,6 +19,8 @@ export interface SlotAudio {
   endIndex: number;
   /** True once no more audio will arrive. */
   isClosed: boolean;
+  /** The first silence that a jump in the timestamps inserted after audio of this slot. */
+  timestampGap?: AudioGap;
 }
 
 export class SlotAssembler {
@@ -45,7 +48,11 @@ export class SlotAssembler {
       const slotIndex = Math.floor((position + offset) / this.slotLength);
       const firstIndex = position + offset - slotIndex * this.slotLength;
       const part = samples.subarray(offset, offset + this.slotLength - firstIndex);
-      writeSamples(this.openSlot(slotIndex * this.slotMs), part, firstIndex);
+      const slotStartMs = slotIndex * this.slotMs;
+      // A backward step across the boundary must not reopen the slot that has just ended.
+      if (this.slot?.slotStartMs !== slotStartMs + this.slotMs) {
+        writeSamples(this.openSlot(slotStartMs), part, firstIndex);
+      }
       offset += part.length;
     }
   }
@@ -84,6 +91,9 @@ export class SlotAssembler {
 
 function writeSamples(slot: SlotAudio, samples: Float32Array, firstIndex: number): void {
   const target = slot.samples;
+  if (slot.endIndex > 0 && firstIndex - slot.endIndex > MAX_JITTER_SAMPLES) {
+    slot.timestampGap ??= { index: slot.endIndex, length: firstIndex - slot.endIndex };
+  }
   for (let index = 0; index < samples.length; index++) {
     target[firstIndex + index] = Number.isFinite(samples[index]) ? samples[index] : 0;
   }
