@@ -1,11 +1,10 @@
+import { CAPTURE_WINDOW_MS } from '@modem/captureWindow';
+
 interface Observation {
   /** Time of sample 0 of the capture, if this chunk had arrived without delay. */
   readonly originMs: number;
   readonly windowTimeMs: number;
 }
-
-/** A shorter window follows dropped buffers sooner; a longer one rejects more jitter. */
-const WINDOW_MS = 2000;
 
 /**
  * Assigns times to captured samples, which carry none. A chunk can arrive late but never early, so
@@ -27,7 +26,7 @@ export class CaptureTimeline {
 
     const { windowTimeMs } = this;
     this.observations = this.observations.filter(
-      observation => windowTimeMs - observation.windowTimeMs < WINDOW_MS,
+      observation => windowTimeMs - observation.windowTimeMs < CAPTURE_WINDOW_MS,
     );
     this.observations.push({ originMs: arrivalMs - this.capturedMs, windowTimeMs });
     return Math.min(...this.observations.map(({ originMs }) => originMs)) + chunkOffsetMs;

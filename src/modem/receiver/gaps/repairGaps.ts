@@ -1,7 +1,10 @@
+import { CAPTURE_WINDOW_MS } from '../../captureWindow';
 import { MODEM_SAMPLE_RATE_HZ } from '../../mode';
 
+/** The gap and the chunk that reports it occupy about this much of the capture window. */
+const WINDOW_OVERHEAD_MS = 150;
 /** `CaptureTimeline` reports dropped audio this long afterwards, once its window has passed the gap. */
-const CAPTURE_TIMESTAMP_LAG_SEC = 1.85;
+const CAPTURE_TIMESTAMP_LAG_SEC = (CAPTURE_WINDOW_MS - WINDOW_OVERHEAD_MS) / 1000;
 
 /** In audio samples. A negative length means that audio was inserted rather than dropped. */
 export interface AudioGap {
