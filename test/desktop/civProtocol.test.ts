@@ -10,9 +10,9 @@ const OK_FRAME = { to: 0xe0, from: 0x94, body: [0xfb] };
 // The expected frames were captured from Hamlib 4.5.4.
 describe('reference vectors', () => {
   test('reads frequency, mode and split', async () => {
-    const { controller, serial, settle } = await connectRadioRig();
+    const { controller, serial, runToCompletion } = await connectRadioRig();
 
-    await settle(controller.readStatus());
+    await runToCompletion(controller.readStatus());
 
     expect(serial.writtenFrames).toEqual([
       'FE FE 94 E0 03 FD',
@@ -22,10 +22,10 @@ describe('reference vectors', () => {
   });
 
   test('switches and reads PTT', async () => {
-    const { controller, serial, settle } = await connectRadioRig();
+    const { controller, serial, runToCompletion } = await connectRadioRig();
 
-    await settle(controller.key());
-    await settle(controller.disconnect());
+    await runToCompletion(controller.key());
+    await runToCompletion(controller.disconnect());
 
     expect(serial.writtenFrames).toEqual([
       'FE FE 94 E0 1C 00 01 FD',
@@ -41,9 +41,9 @@ describe('reference vectors', () => {
     [144_174_000, '00 40 17 44 01'],
     [432_174_000, '00 40 17 32 04'],
   ])('encodes and decodes %d Hz', async (freqHz, digits) => {
-    const { controller, serial, settle } = await connectRadioRig();
+    const { controller, serial, runToCompletion } = await connectRadioRig();
 
-    await settle(controller.tune(freqHz));
+    await runToCompletion(controller.tune(freqHz));
 
     expect(serial.writtenFrames).toContain(`FE FE 94 E0 05 ${digits} FD`);
     expect(decodeFrequency([...parseHex(digits)])).toBe(freqHz);
@@ -51,9 +51,9 @@ describe('reference vectors', () => {
 
   test('selects USB-D and turns split off', async () => {
     const radioState = { mode: ICOM_MODES.CW, isDataMode: false, isSplit: true };
-    const { controller, serial, settle } = await connectRadioRig({}, radioState);
+    const { controller, serial, runToCompletion } = await connectRadioRig({}, radioState);
 
-    const status = await settle(controller.tune(7_074_000));
+    const status = await runToCompletion(controller.tune(7_074_000));
 
     expect(serial.writtenFrames).toContain('FE FE 94 E0 26 00 01 01 01 FD');
     expect(serial.writtenFrames).toContain('FE FE 94 E0 0F 00 FD');
@@ -61,12 +61,12 @@ describe('reference vectors', () => {
   });
 
   test('uses the older commands for an IC-7410', async () => {
-    const { controller, serial, settle } = await connectRadioRig(
+    const { controller, serial, runToCompletion } = await connectRadioRig(
       { model: 'IC-7410', address: 0x80 },
       { address: 0x80, isLegacy: true, isDataMode: false },
     );
 
-    const status = await settle(controller.tune(14_074_000));
+    const status = await runToCompletion(controller.tune(14_074_000));
 
     expect(serial.writtenFrames).toEqual(
       expect.arrayContaining([
@@ -106,10 +106,10 @@ describe('RadioController', () => {
     ['a lost reply', { lostReplyCount: 1 }],
     ['PTT left on', { isTransmitting: true }],
   ])('connects, without keying, to a radio with %s', async (_, radioState) => {
-    const { controller, icom, settle } = createRadioRig();
+    const { controller, icom, runToCompletion } = createRadioRig();
     Object.assign(icom, radioState);
 
-    const status = await settle(controller.connect(CONNECTION), 900);
+    const status = await runToCompletion(controller.connect(CONNECTION), 900);
 
     expect(status).toEqual({ freqHz: 14_074_000, mode: 'USB-D', isSplit: false });
     expect(icom.changes).not.toContain('ptt on');
@@ -122,30 +122,33 @@ describe('RadioController', () => {
     ['portUnavailable', { portPath: '/dev/ttyUSB9' }, {}],
     ['collision', {}, { collisionCount: 3 }],
   ])('fails with %s for %j %j and closes the port', async (code, connection, radioState) => {
-    const { controller, icom, serial, settle } = createRadioRig();
+    const { controller, icom, serial, runToCompletion } = createRadioRig();
     Object.assign(icom, radioState);
 
-    const error = await settle(controller.connect({ ...CONNECTION, ...connection }), 2000);
+    const error = await runToCompletion(controller.connect({ ...CONNECTION, ...connection }), 2000);
 
     expect(error.code).toBe(code);
     expect(serial.isOpen()).toBe(false);
   });
 
   test('resends a request whose echo is corrupted', async () => {
-    const { controller, icom, serial, settle } = await connectRadioRig({}, { hasEcho: false });
+    const { controller, icom, serial, runToCompletion } = await connectRadioRig(
+      {},
+      { hasEcho: false },
+    );
     icom.lostReplyCount = 1;
     icom.onOutput(parseHex('FE FE 94 E0 07 FD'));
 
-    await settle(controller.readStatus());
+    await runToCompletion(controller.readStatus());
 
     expect(serial.writtenFrames.slice(0, 2)).toEqual(['FE FE 94 E0 03 FD', 'FE FE 94 E0 03 FD']);
   });
 
   test('does not take an announcement or another radio for the reply', async () => {
-    const { controller, icom, settle } = await connectRadioRig();
+    const { controller, icom, runToCompletion } = await connectRadioRig();
     icom.onOutput(parseHex('FE FE 00 94 00 00 40 07 07 00 FD FE FE E0 A4 03 00 40 07 21 00 FD'));
 
-    const status = await settle(controller.readStatus());
+    const status = await runToCompletion(controller.readStatus());
 
     expect(status.freqHz).toBe(14_074_000);
   });
@@ -163,16 +166,16 @@ describe('RadioController', () => {
   });
 
   test('rejects a frequency that the radio refuses', async () => {
-    const { controller, settle } = await connectRadioRig();
+    const { controller, runToCompletion } = await connectRadioRig();
 
-    expect((await settle(controller.tune(144_174_000))).code).toBe('refused');
+    expect((await runToCompletion(controller.tune(144_174_000))).code).toBe('refused');
   });
 
   test('never retunes a transmitting radio', async () => {
-    const { controller, icom, settle } = await connectRadioRig();
-    await settle(controller.key());
+    const { controller, icom, runToCompletion } = await connectRadioRig();
+    await runToCompletion(controller.key());
 
-    const error = await settle(controller.tune(7_074_000));
+    const error = await runToCompletion(controller.tune(7_074_000));
 
     expect(error.code).toBe('transmitting');
     expect(icom.freqHz).toBe(14_074_000);

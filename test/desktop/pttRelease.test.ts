@@ -11,7 +11,7 @@ const PTT_OFF = 'FE FE 94 E0 1C 00 00 FD';
 async function keyRadio() {
   const rig = await connectRadioRig();
   const sources = bindLifecycleSources(rig.controller);
-  await rig.settle(rig.controller.key());
+  await rig.runToCompletion(rig.controller.key());
   expect(rig.icom.isTransmitting).toBe(true);
   const getFaults = () => rig.events.flatMap(event => event.fault ?? []);
   return { ...rig, ...sources, getFaults };
@@ -91,9 +91,12 @@ test('a refusal of both PTT off and its read-back is no confirmation', async () 
 });
 
 test('a radio without PTT commands connects although it refuses them', async () => {
-  const { controller, settle } = await connectRadioRig({ model: 'IC-718' }, { refusalCount: 2 });
+  const { controller, runToCompletion } = await connectRadioRig(
+    { model: 'IC-718' },
+    { refusalCount: 2 },
+  );
 
-  expect(await settle(controller.readStatus())).toMatchObject({ freqHz: 14_074_000 });
+  expect(await runToCompletion(controller.readStatus())).toMatchObject({ freqHz: 14_074_000 });
 });
 
 test('a renderer that stops renewing loses PTT', async () => {
@@ -106,11 +109,11 @@ test('a renderer that stops renewing loses PTT', async () => {
 });
 
 test('neither renewing nor keying again extends the time limit', async () => {
-  const { controller, getFaults, icom, settle } = await keyRadio();
+  const { controller, getFaults, icom, runToCompletion } = await keyRadio();
 
   for (let timeMs = 0; timeMs < PTT_TIME_LIMIT_MS; timeMs += PTT_RENEWAL_INTERVAL_MS) {
     controller.renewPtt();
-    await settle(controller.key(), PTT_RENEWAL_INTERVAL_MS);
+    await runToCompletion(controller.key(), PTT_RENEWAL_INTERVAL_MS);
   }
 
   expect(icom.changes).toEqual(['ptt on', 'ptt off']);
@@ -140,23 +143,23 @@ test('unplugging a keyed radio is reported', async () => {
 });
 
 test('a keying whose replies are all lost is released', async () => {
-  const { controller, icom, settle } = await connectRadioRig();
+  const { controller, icom, runToCompletion } = await connectRadioRig();
   icom.lostReplyCount = 4;
 
-  const error = await settle(controller.key(), 2900);
+  const error = await runToCompletion(controller.key(), 2900);
 
   expect(error.code).toBe('timeout');
   expect(icom.changes).toEqual(['ptt on', 'ptt off']);
 });
 
 test('unkey cancels the retry of a jammed PTT on', async () => {
-  const { clock, controller, icom, settle } = await connectRadioRig();
+  const { clock, controller, icom, runToCompletion } = await connectRadioRig();
   icom.collisionCount = 1;
   const keying = controller.key();
   await clock.advance(0);
 
   controller.unkey();
 
-  expect((await settle(keying)).code).toBe('cancelled');
+  expect((await runToCompletion(keying)).code).toBe('cancelled');
   expect(icom.changes).toEqual([]);
 });

@@ -28,19 +28,19 @@ export function createRadioRig(clock = new FakeClock(0)) {
   controller.subscribe(event => events.push(event));
 
   /** Advances the clock, and resolves with the result or the error of `operation`. */
-  async function settle(operation, durationMs = EXCHANGE_MS) {
+  async function runToCompletion(operation, durationMs = EXCHANGE_MS) {
     const outcome = operation.catch(error => error);
     await clock.advance(durationMs);
     return outcome;
   }
 
-  return { clock, serial, icom: serial.radio, controller, events, settle };
+  return { clock, serial, icom: serial.radio, controller, events, runToCompletion };
 }
 
 export async function connectRadioRig(connection = {}, radioState = {}) {
   const rig = createRadioRig();
   Object.assign(rig.icom, radioState);
-  await rig.settle(rig.controller.connect({ ...CONNECTION, ...connection }));
+  await rig.runToCompletion(rig.controller.connect({ ...CONNECTION, ...connection }));
   rig.serial.writtenFrames.length = 0;
   return rig;
 }

@@ -42,7 +42,7 @@ export async function startStation({
     getQso: () => services.qso.store.getState().qso,
     /** Returns the transmissions as `T1 K1ABC W9XYZ EN37`, where 1 is the slot. */
     listTransmissions: () => driver.getTransmissions().map(({ slot, text }) => `T${slot} ${text}`),
-    hear: (slot, ...messages) => driver.receiveSlot({ slot, messages }),
+    receiveMessages: (slot, ...messages) => driver.receiveSlot({ slot, messages }),
     /** Receives `message` in slot 0 and taps it. */
     async answerCq(message = 'CQ K1ABC FN42') {
       await driver.receiveSlot({ slot: 0, messages: [message] });

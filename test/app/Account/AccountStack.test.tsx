@@ -7,39 +7,39 @@ import { openTab, renderApp } from '@test/support/renderApp';
 async function renderSettings(platform = createPlatformWithAccount()) {
   const app = await renderApp({ platform });
   await openTab(app.user, 'Settings');
-  async function press(name) {
+  async function pressButton(name) {
     await app.user.press(screen.getByRole('button', { name }));
     await app.advance(0);
   }
   const fill = (label, text) => app.user.paste(screen.getByLabelText(label), text);
-  return { ...app, server: platform.server, press, fill };
+  return { ...app, server: platform.server, pressButton, fill };
 }
 
 async function renderSignIn() {
   const app = await renderSettings();
-  await app.press(/^Sign in/);
+  await app.pressButton(/^Sign in/);
   return app;
 }
 
 async function renderAccount() {
   const app = await renderSettings();
   await act(() => app.services.account.signIn(TEST_CREDENTIALS));
-  await app.press(/^Account/);
+  await app.pressButton(/^Account/);
   return app;
 }
 
 const turnOn = name => fireEvent(screen.getByRole('switch', { name }), 'valueChange', true);
 
 test('turns a toggle on after creating and verifying an account', async () => {
-  const { server, press, fill } = await renderSettings();
+  const { server, pressButton, fill } = await renderSettings();
 
   turnOn('Presence');
-  await press('Create an account');
+  await pressButton('Create an account');
   await fill('E-mail', ' new@example.com ');
   await fill('New password', 'long enough');
-  await press('Send code');
+  await pressButton('Send code');
   await fill('Code', FAKE_MAIL_CODE);
-  await press('Verify');
+  await pressButton('Verify');
 
   expect(screen.getByRole('switch', { name: 'Presence' })).toBeChecked();
   expect(screen.getByRole('switch', { name: 'PSK Reporter' })).not.toBeChecked();
@@ -47,20 +47,20 @@ test('turns a toggle on after creating and verifying an account', async () => {
 });
 
 test('leaves the toggle off when the sign-in is closed', async () => {
-  const { server, press } = await renderSettings();
+  const { server, pressButton } = await renderSettings();
 
   turnOn('PSK Reporter');
-  await press('Close');
+  await pressButton('Close');
 
   expect(screen.getByRole('switch', { name: 'PSK Reporter' })).not.toBeChecked();
   expect(server.requests).toEqual([]);
 });
 
 test('validates the fields before sending', async () => {
-  const { server, press, fill } = await renderSignIn();
+  const { server, pressButton, fill } = await renderSignIn();
 
   await fill('E-mail', 'w9xyz');
-  await press('Sign in');
+  await pressButton('Sign in');
 
   expect(screen.getByText('Use an address like name@example.com.')).toBeOnTheScreen();
   expect(screen.getByText('Enter your password.')).toBeOnTheScreen();
@@ -73,62 +73,62 @@ test.each([
   ['unreachable', /cannot be reached/],
   ['refuse', /The server has a problem/],
 ])('explains a failed sign-in in server mode %s', async (mode, expected) => {
-  const { server, press, fill } = await renderSignIn();
+  const { server, pressButton, fill } = await renderSignIn();
   server.mode = mode;
 
   await fill('E-mail', TEST_CREDENTIALS.email);
   await fill('Password', 'wrong');
-  await press('Sign in');
+  await pressButton('Sign in');
 
   expect(screen.getByText(expected)).toBeOnTheScreen();
   expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(TEST_CREDENTIALS.email);
 });
 
 test('resets a forgotten password after a wrong code', async () => {
-  const { server, press, fill } = await renderSignIn();
+  const { server, pressButton, fill } = await renderSignIn();
   await fill('E-mail', TEST_CREDENTIALS.email);
-  await press('Forgot password');
+  await pressButton('Forgot password');
   await fill('New password', 'another password');
-  await press('Send code');
+  await pressButton('Send code');
   await fill('Code', '000000');
-  await press('Change password');
+  await pressButton('Change password');
   expect(screen.getByText(/This code is wrong/)).toBeOnTheScreen();
 
   await fill('Code', FAKE_MAIL_CODE);
-  await press('Change password');
+  await pressButton('Change password');
 
   expect(screen.getByText('Signed in')).toBeOnTheScreen();
   expect(server.accounts.passwords.get(TEST_CREDENTIALS.email)).toBe('another password');
 });
 
 test('asks before discarding typed credentials', async () => {
-  const { press, fill } = await renderSignIn();
+  const { pressButton, fill } = await renderSignIn();
   await fill('E-mail', TEST_CREDENTIALS.email);
 
-  await press('Close');
+  await pressButton('Close');
 
   expect(screen.getByRole('heading', { name: 'Discard changes?' })).toBeOnTheScreen();
 });
 
 test('signs out after a confirmation', async () => {
-  const { server, press } = await renderAccount();
+  const { server, pressButton } = await renderAccount();
 
-  await press('Sign out');
-  await press('Sign out and stop sharing');
+  await pressButton('Sign out');
+  await pressButton('Sign out and stop sharing');
 
   expect(screen.getByRole('button', { name: 'Create an account' })).toBeOnTheScreen();
   expect(server.accounts.refreshTokens.size).toBe(0);
 });
 
 test('deletes the account only with the right password', async () => {
-  const { server, press, fill } = await renderAccount();
-  await press('Delete account');
+  const { server, pressButton, fill } = await renderAccount();
+  await pressButton('Delete account');
   await fill('Password', 'wrong');
-  await press('Delete for good');
+  await pressButton('Delete for good');
   expect(screen.getByText('The password is wrong.')).toBeOnTheScreen();
 
   await fill('Password', TEST_CREDENTIALS.password);
-  await press('Delete for good');
+  await pressButton('Delete for good');
 
   expect(screen.getByText('Your account is deleted')).toBeOnTheScreen();
   expect(server.accounts.passwords.size).toBe(0);

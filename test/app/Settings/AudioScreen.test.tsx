@@ -58,17 +58,17 @@ test.each([
 test('links to the system settings when the microphone is denied', async () => {
   const platform = createTestPlatform();
   platform.microphonePermission.promptResult = 'denied';
-  const { press } = await openAudio({ platform });
+  const { pressButton } = await openAudio({ platform });
 
-  await press('Open settings');
+  await pressButton('Open settings');
 
   expect(platform.microphonePermission.settingsOpenCount).toBe(1);
 });
 
 test('sends no test tone while TX is off', async () => {
-  const { platform, press, advance } = await openAudio();
+  const { platform, pressButton, advance } = await openAudio();
 
-  await press('Send test tone');
+  await pressButton('Send test tone');
   await advance(500);
 
   expect(screen.getByRole('alert', { name: /Allow transmitting/ })).toBeOnTheScreen();
@@ -76,22 +76,22 @@ test('sends no test tone while TX is off', async () => {
 });
 
 test.each(['Stop test tone', 'Halt TX'])('%s silences the test tone', async stopButton => {
-  const { platform, press, advance } = await openAudio();
+  const { platform, pressButton, advance } = await openAudio();
   fireEvent(screen.getByRole('switch', { name: 'Allow transmitting' }), 'valueChange', true);
-  await press('Send test tone');
+  await pressButton('Send test tone');
   await advance(500);
   expect(platform.audioOutput.isPlaying()).toBe(true);
 
-  await press(stopButton);
+  await pressButton(stopButton);
 
   expect(platform.audioOutput.isPlaying()).toBe(false);
 });
 
 test('stores the TX level and the VOX lead tone', async () => {
-  const { press, getProfile } = await openAudio();
+  const { pressButton, getProfile } = await openAudio();
 
-  await press('Decrease TX level');
-  await press('Increase VOX lead tone');
+  await pressButton('Decrease TX level');
+  await pressButton('Increase VOX lead tone');
 
   expect(getProfile()).toMatchObject({ txLevelPercent: 45, voxLeadMs: 50 });
 });

@@ -9,31 +9,31 @@ async function replaceText(user, label, text) {
 }
 
 test('stores the grid in its conventional case and shows it in the list', async () => {
-  const { user, press } = await openSettings(/^Grid/);
+  const { user, pressButton } = await openSettings(/^Grid/);
 
   await replaceText(user, 'Grid', 'en37AB');
-  await press('Save');
+  await pressButton('Save');
 
   expect(await screen.findByRole('button', { name: 'EN37ab' })).toBeOnTheScreen();
 });
 
 test('asks before discarding typed text', async () => {
-  const { user, press } = await openSettings(/^Callsign/);
+  const { user, pressButton } = await openSettings(/^Callsign/);
   await replaceText(user, 'Callsign', 'K1ABC');
 
   await user.press(screen.getByRole('tab', { name: 'Settings' }));
   await screen.findByText('Discard changes?');
-  await press('Keep editing');
+  await pressButton('Keep editing');
 
   expect(screen.getByLabelText('Callsign')).toHaveDisplayValue('K1ABC');
 });
 
 test('saves the CQ modifier and parity together', async () => {
-  const { user, press, getProfile } = await openSettings(/^Calling CQ/);
+  const { user, pressButton, getProfile } = await openSettings(/^Calling CQ/);
 
   await replaceText(user, 'Directed CQ', 'pota');
   await user.press(screen.getByRole('radio', { name: /^Odd slots/ }));
-  await press('Save');
+  await pressButton('Save');
 
   expect(getProfile()).toMatchObject({ cqModifier: 'POTA', cqParity: 'odd' });
 });
@@ -42,36 +42,38 @@ test.each([
   ['Calling CQ', 'Directed CQ', 'TOOLONG', /up to four letters/],
   ['Park activation', 'Park reference', 'US1', /like US-0001/],
 ])('refuses an invalid value on the %s page', async (page, label, text, expectedError) => {
-  const { user, press, getProfile } = await openSettings(new RegExp(`^${page}`));
+  const { user, pressButton, getProfile } = await openSettings(new RegExp(`^${page}`));
   const initialProfile = getProfile();
 
   await replaceText(user, label, text);
-  await press('Save');
+  await pressButton('Save');
 
   expect(await screen.findByRole('alert', { name: expectedError })).toBeOnTheScreen();
   expect(getProfile()).toEqual(initialProfile);
 });
 
 test('saves a park reference in upper case', async () => {
-  const { user, press } = await openSettings(/^Park activation/);
+  const { user, pressButton } = await openSettings(/^Park activation/);
 
   await replaceText(user, 'Park reference', 'us-0001');
-  await press('Save');
+  await pressButton('Save');
 
   expect(await screen.findByRole('button', { name: 'US-0001' })).toBeOnTheScreen();
 });
 
 test('does not step the watchdog below 1 minute', async () => {
-  const { press, getProfile } = await openSettings(/^Watchdog/, { profile: { watchdogMin: 2 } });
+  const { pressButton, getProfile } = await openSettings(/^Watchdog/, {
+    profile: { watchdogMin: 2 },
+  });
 
-  await press('Decrease Watchdog');
+  await pressButton('Decrease Watchdog');
 
   expect(getProfile().watchdogMin).toBe(1);
   expect(screen.getByRole('button', { name: 'Decrease Watchdog' })).toBeDisabled();
 });
 
 test('shows a failed save, and stores the change on a retry', async () => {
-  const { platform, press } = await openSettings();
+  const { platform, pressButton } = await openSettings();
   platform.keyValueStore.writeError = new Error('disk full');
   await act(async () =>
     fireEvent(screen.getByRole('switch', { name: 'Compact rows' }), 'valueChange', true),
@@ -79,7 +81,7 @@ test('shows a failed save, and stores the change on a retry', async () => {
   expect(screen.getByText('Settings not saved')).toBeOnTheScreen();
 
   platform.keyValueStore.writeError = null;
-  await press('Try again');
+  await pressButton('Try again');
 
   expect(screen.queryByText('Settings not saved')).toBeNull();
   expect(platform.keyValueStore.items.get('profile')).toContain('"compactRows":true');

@@ -11,7 +11,7 @@ function startWithTimeServer(timeServer, profile) {
 
 function receiveLateDecodes(station, stationCount) {
   const calls = STATION_CALLS.slice(0, stationCount);
-  return station.hear(0, ...calls.map(call => ({ message: `CQ ${call}`, dtSec: 1.4 })));
+  return station.receiveMessages(0, ...calls.map(call => ({ message: `CQ ${call}`, dtSec: 1.4 })));
 }
 
 describe('with network time', () => {

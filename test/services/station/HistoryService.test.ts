@@ -16,7 +16,7 @@ async function relaunchStation(station) {
 
 test('keeps decodes across a restart', async () => {
   const station = await startStation();
-  await station.hear(0, 'CQ K1ABC FN42', 'K1ABC G0XYZ -10');
+  await station.receiveMessages(0, 'CQ K1ABC FN42', 'K1ABC G0XYZ -10');
 
   const relaunched = await relaunchStation(station);
 
@@ -25,9 +25,9 @@ test('keeps decodes across a restart', async () => {
 
 test('continues the stored history after a restart', async () => {
   const first = await startStation();
-  await first.hear(0, 'CQ K1ABC FN42');
+  await first.receiveMessages(0, 'CQ K1ABC FN42');
   const second = await relaunchStation(first);
-  await second.hear(1, 'CQ G0XYZ IO91');
+  await second.receiveMessages(1, 'CQ G0XYZ IO91');
 
   const third = await relaunchStation(second);
 
@@ -38,7 +38,7 @@ test('keeps exactly the newest decodes up to the limit', async () => {
   const station = await startStation();
   const messages = Array.from({ length: 330 }, (_, index) => `TEST ${index}`);
   for (let slot = 0; slot < 35; slot++) {
-    await station.hear(slot, ...messages);
+    await station.receiveMessages(slot, ...messages);
   }
 
   const relaunched = await relaunchStation(station);
@@ -51,7 +51,7 @@ test('keeps exactly the newest decodes up to the limit', async () => {
 
 test('reports an unreadable page and loads the others', async () => {
   const station = await startStation();
-  await station.hear(0, 'CQ K1ABC FN42');
+  await station.receiveMessages(0, 'CQ K1ABC FN42');
   station.platform.keyValueStore.items.set('decodeHistory.7', '{"version":1,"val');
 
   const relaunched = await relaunchStation(station);
@@ -65,8 +65,8 @@ test('reports an unreadable page and loads the others', async () => {
 test('reports a failed write and repeats it with the next one', async () => {
   const station = await startStation();
   station.platform.keyValueStore.writeError = new Error('disk full');
-  await station.hear(0, 'CQ K1ABC FN42');
-  await station.hear(1, 'CQ G0XYZ IO91');
+  await station.receiveMessages(0, 'CQ K1ABC FN42');
+  await station.receiveMessages(1, 'CQ G0XYZ IO91');
   expect(station.history.store.getState().problem).toBe('unsaved');
 
   station.platform.keyValueStore.writeError = null;
@@ -77,7 +77,7 @@ test('reports a failed write and repeats it with the next one', async () => {
 
 test('clear removes the stored history', async () => {
   const station = await startStation();
-  await station.hear(0, 'CQ K1ABC FN42');
+  await station.receiveMessages(0, 'CQ K1ABC FN42');
   await station.advance(5000);
 
   await station.history.clear();
@@ -92,8 +92,8 @@ test.each([
   [{ callsign: 'FN42', isCqOnly: false }, []],
 ])('filters by %j, newest slot first', async (filter, expectedMessages) => {
   const station = await startStation();
-  await station.hear(0, 'CQ K1ABC FN42', 'CQ PA9XYZ JO22');
-  await station.hear(1, 'K1ABC G0XYZ IO91');
+  await station.receiveMessages(0, 'CQ K1ABC FN42', 'CQ PA9XYZ JO22');
+  await station.receiveMessages(1, 'K1ABC G0XYZ IO91');
 
   const slots = filterHistory(getDecodes(station), filter);
 

@@ -21,7 +21,12 @@ describe('the table', () => {
   test('rounds the measurements as operators read them', async () => {
     const station = await startStation();
 
-    await station.hear(0, { message: 'CQ K1ABC', snrDb: -11.6, dtSec: 0.26, freqHz: 747.22 });
+    await station.receiveMessages(0, {
+      message: 'CQ K1ABC',
+      snrDb: -11.6,
+      dtSec: 0.26,
+      freqHz: 747.22,
+    });
 
     expect(station.getDecodes()).toMatchObject([{ snrDb: -12, dtSec: 0.3, freqHz: 747 }]);
   });
@@ -29,7 +34,7 @@ describe('the table', () => {
   test('shows a message once however often a slot yields it', async () => {
     const station = await startStation();
 
-    await station.hear(0, 'CQ K1ABC FN42', 'CQ K1ABC FN42');
+    await station.receiveMessages(0, 'CQ K1ABC FN42', 'CQ K1ABC FN42');
     await station.deliverDecodes(0, ['CQ K1ABC FN42']);
 
     expect(station.getDecodes()).toHaveLength(1);
@@ -54,7 +59,7 @@ describe('the table', () => {
     const station = await startStation();
 
     for (let slot = 0; slot < 45; slot++) {
-      await station.hear(slot, 'CQ K1ABC FN42');
+      await station.receiveMessages(slot, 'CQ K1ABC FN42');
     }
 
     expect(station.receive.store.getState().slots).toHaveLength(40);
@@ -71,7 +76,7 @@ describe('after a change of band', () => {
 
     station.tuning.selectDial(7_074_000);
     decoderHost.emit({ type: 'decode', streamId, decode });
-    await station.hear(1, 'CQ PA9XYZ');
+    await station.receiveMessages(1, 'CQ PA9XYZ');
 
     expect(station.history.store.getState().decodes).toMatchObject([
       { fromCall: 'G0XYZ', dialFreqHz: 14_074_000 },
@@ -99,7 +104,7 @@ describe('the worker', () => {
 
   test('ending during synthesis does not cost the transmission', async () => {
     const station = await startStation();
-    await station.hear(0, 'CQ K1ABC FN42');
+    await station.receiveMessages(0, 'CQ K1ABC FN42');
     await station.advanceToSlot(1);
 
     station.tap('CQ K1ABC FN42');

@@ -10,8 +10,8 @@ describe('automatic replies', () => {
   test('answer a station that calls us, and start no CQ run', async () => {
     const station = await startWithAutoReply();
 
-    await station.hear(0, 'W9XYZ K1ABC FN42');
-    await station.hear(2, 'W9XYZ K1ABC R-08');
+    await station.receiveMessages(0, 'W9XYZ K1ABC FN42');
+    await station.receiveMessages(2, 'W9XYZ K1ABC R-08');
     await station.advanceToSlot(8);
 
     expect(station.listTransmissions()).toEqual(['T1 K1ABC W9XYZ -12', 'T3 K1ABC W9XYZ RR73']);
@@ -21,7 +21,7 @@ describe('automatic replies', () => {
     const station = await startWithAutoReply();
     await station.answerCq();
 
-    await station.hear(14, 'W9XYZ K1ABC -08');
+    await station.receiveMessages(14, 'W9XYZ K1ABC -08');
     await station.advanceToSlot(16);
 
     expect(station.listTransmissions().slice(6)).toEqual(['T15 K1ABC W9XYZ R-12']);
@@ -30,7 +30,7 @@ describe('automatic replies', () => {
   test('never answer a CQ', async () => {
     const station = await startWithAutoReply();
 
-    await station.hear(0, 'CQ K1ABC FN42');
+    await station.receiveMessages(0, 'CQ K1ABC FN42');
 
     expect(station.getQso()).toBeNull();
   });
@@ -39,7 +39,7 @@ describe('automatic replies', () => {
     const station = await startWithAutoReply();
     station.transmit.halt();
 
-    await station.hear(0, 'W9XYZ K1ABC FN42');
+    await station.receiveMessages(0, 'W9XYZ K1ABC FN42');
 
     expect(station.getQso()).toBeNull();
   });
@@ -47,7 +47,7 @@ describe('automatic replies', () => {
   test('do not start past the watchdog', async () => {
     const station = await startWithAutoReply({ watchdogMin: 1 });
 
-    await station.hear(4, 'W9XYZ K1ABC FN42');
+    await station.receiveMessages(4, 'W9XYZ K1ABC FN42');
 
     expect(station.getQso()).toBeNull();
   });
@@ -71,7 +71,7 @@ describe('automatic replies', () => {
     const station = await startWithAutoReply();
     await station.answerCq();
 
-    await station.hear(2, 'W9XYZ G0XYZ IO91');
+    await station.receiveMessages(2, 'W9XYZ G0XYZ IO91');
     await station.advanceToSlot(4);
 
     expect(station.listTransmissions()).toEqual(['T1 K1ABC W9XYZ EN37', 'T3 K1ABC W9XYZ EN37']);

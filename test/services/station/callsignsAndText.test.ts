@@ -29,11 +29,11 @@ describe('directed CQ', () => {
 describe('compound callsigns', () => {
   test('works a compound partner and does not log the grid of its home call', async () => {
     const station = await startStation();
-    await station.hear(0, 'CQ K1ABC FN42');
+    await station.receiveMessages(0, 'CQ K1ABC FN42');
     await station.answerCq('CQ PJ4/K1ABC');
 
-    await station.hear(2, 'W9XYZ <PJ4/K1ABC> -08');
-    await station.hear(4, '<W9XYZ> PJ4/K1ABC RR73');
+    await station.receiveMessages(2, 'W9XYZ <PJ4/K1ABC> -08');
+    await station.receiveMessages(4, '<W9XYZ> PJ4/K1ABC RR73');
     await station.advanceToSlot(6);
 
     expect(station.listTransmissions()).toEqual([
@@ -49,8 +49,8 @@ describe('compound callsigns', () => {
     expect(station.platform.decoderHost.priors.myCall).toBe('KH6/W9XYZ');
 
     station.qso.callCq();
-    await station.hear(1, '<KH6/W9XYZ> K1ABC FN42');
-    await station.hear(3, '<KH6/W9XYZ> K1ABC R-08');
+    await station.receiveMessages(1, '<KH6/W9XYZ> K1ABC FN42');
+    await station.receiveMessages(3, '<KH6/W9XYZ> K1ABC R-08');
     await station.advanceToSlot(5);
 
     expect(station.listTransmissions()).toEqual([
@@ -73,8 +73,8 @@ describe('compound callsigns', () => {
     const station = await startStation();
     await station.answerCq('CQ K1ABC/P FN42');
 
-    await station.hear(2, 'W9XYZ K1ABC/P -08');
-    await station.hear(4, 'W9XYZ K1ABC/P RR73');
+    await station.receiveMessages(2, 'W9XYZ K1ABC/P -08');
+    await station.receiveMessages(4, 'W9XYZ K1ABC/P RR73');
 
     expect(station.listTransmissions()[0]).toBe('T1 K1ABC/P W9XYZ EN37');
     expect(station.entries).toMatchObject([{ call: 'K1ABC/P' }]);
@@ -84,7 +84,7 @@ describe('compound callsigns', () => {
     const station = await startStation();
     station.qso.callCq();
 
-    await station.hear(1, 'W9XYZ <...> -08');
+    await station.receiveMessages(1, 'W9XYZ <...> -08');
 
     expect(station.getDecodes()).toMatchObject([{ fromCall: null, toCall: 'W9XYZ' }]);
     expect(station.tap('W9XYZ <...> -08')).toBe(false);
@@ -94,8 +94,8 @@ describe('compound callsigns', () => {
   test('lets the partner win a hash collision until the final 73', async () => {
     const station = await startStation({ profile: { callsign: 'KH6/W9XYZ' } });
     station.qso.callCq();
-    await station.hear(1, '<KH6/W9XYZ> K1ABC FN42');
-    await station.hear(3, '<KH6/W9XYZ> K1ABC R-08');
+    await station.receiveMessages(1, '<KH6/W9XYZ> K1ABC FN42');
+    await station.receiveMessages(3, '<KH6/W9XYZ> K1ABC R-08');
     await station.advanceToSlot(5, 13_000);
     const { myCall, partner } = station.platform.decoderHost.priors;
     const hashTable = new CallsignHashTable();
@@ -127,8 +127,8 @@ describe('grids', () => {
     const station = await startStation();
     await station.answerCq('CQ K1ABC');
 
-    await station.hear(2, 'W9XYZ K1ABC -08');
-    await station.hear(4, 'W9XYZ K1ABC RR73');
+    await station.receiveMessages(2, 'W9XYZ K1ABC -08');
+    await station.receiveMessages(4, 'W9XYZ K1ABC RR73');
 
     expect(station.getDecodes()[0].grid).toBeNull();
     expect(station.entries).toMatchObject([{ grid: null }]);
@@ -138,8 +138,8 @@ describe('grids', () => {
     const station = await startStation({ profile: { grid: 'en37AB' } });
 
     station.qso.callCq();
-    await station.hear(1, 'W9XYZ K1ABC -08');
-    await station.hear(3, 'W9XYZ K1ABC RR73');
+    await station.receiveMessages(1, 'W9XYZ K1ABC -08');
+    await station.receiveMessages(3, 'W9XYZ K1ABC RR73');
 
     expect(station.listTransmissions()[0]).toBe('T0 CQ W9XYZ EN37');
     expect(station.entries).toMatchObject([{ myGrid: 'EN37ab' }]);
@@ -194,7 +194,7 @@ describe('messages that are not for us', () => {
     const station = await startStation();
     station.qso.sendFreeText('TNX 73 GL');
 
-    await station.hear(0, 'TNX 73 GL', 'CQ W9XYZ EN37');
+    await station.receiveMessages(0, 'TNX 73 GL', 'CQ W9XYZ EN37');
 
     expect(station.getDecodes()).toEqual([]);
   });
@@ -203,7 +203,7 @@ describe('messages that are not for us', () => {
     const station = await startStation();
     station.qso.callCq();
 
-    await station.hear(1, 'KW9XYZ K1ABC -08');
+    await station.receiveMessages(1, 'KW9XYZ K1ABC -08');
 
     expect(mentionsCallsign('KW9XYZ K1ABC -08', 'W9XYZ')).toBe(false);
     expect(station.getQso().state).toBe('CallingCQ');

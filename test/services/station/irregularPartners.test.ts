@@ -4,7 +4,7 @@ import { startStation } from '@test/support/startStation';
 async function startInSentRReport() {
   const station = await startStation();
   await station.answerCq();
-  await station.hear(2, 'W9XYZ K1ABC -08');
+  await station.receiveMessages(2, 'W9XYZ K1ABC -08');
   return station;
 }
 
@@ -16,8 +16,8 @@ async function startCallingCq() {
 
 async function startInSentRr73() {
   const station = await startCallingCq();
-  await station.hear(1, 'W9XYZ K1ABC FN42');
-  await station.hear(3, 'W9XYZ K1ABC R-08');
+  await station.receiveMessages(1, 'W9XYZ K1ABC FN42');
+  await station.receiveMessages(3, 'W9XYZ K1ABC R-08');
   return station;
 }
 
@@ -25,7 +25,7 @@ describe('abbreviated steps', () => {
   test.each(['RRR', '73'])('accepts %s in place of RR73', async word => {
     const station = await startInSentRReport();
 
-    await station.hear(4, `W9XYZ K1ABC ${word}`);
+    await station.receiveMessages(4, `W9XYZ K1ABC ${word}`);
     await station.advanceToSlot(8);
 
     expect(station.listTransmissions().slice(2)).toEqual(['T5 K1ABC W9XYZ 73']);
@@ -36,7 +36,7 @@ describe('abbreviated steps', () => {
     const station = await startStation();
     await station.answerCq();
 
-    await station.hear(2, `W9XYZ K1ABC ${word}`);
+    await station.receiveMessages(2, `W9XYZ K1ABC ${word}`);
 
     expect(station.getQso().state).toBe('Replying');
     expect(station.entries).toEqual([]);
@@ -46,7 +46,7 @@ describe('abbreviated steps', () => {
     const station = await startInSentRReport();
     station.transmit.halt();
 
-    await station.hear(4, 'W9XYZ K1ABC RR73');
+    await station.receiveMessages(4, 'W9XYZ K1ABC RR73');
 
     expect(station.entries).toEqual([]);
   });
@@ -54,9 +54,9 @@ describe('abbreviated steps', () => {
   test('answers a caller who skips the grid with an R-report, then calls CQ again', async () => {
     const station = await startCallingCq();
 
-    await station.hear(1, 'W9XYZ K1ABC -08');
+    await station.receiveMessages(1, 'W9XYZ K1ABC -08');
     expect(station.getQso().state).toBe('SentRReport');
-    await station.hear(3, 'W9XYZ K1ABC RR73');
+    await station.receiveMessages(3, 'W9XYZ K1ABC RR73');
     await station.advanceToSlot(7);
 
     expect(station.listTransmissions().slice(1)).toEqual([
@@ -69,10 +69,10 @@ describe('abbreviated steps', () => {
 
   test('takes a skipped grid from an earlier decode', async () => {
     const station = await startCallingCq();
-    await station.hear(1, 'G0XYZ K1ABC FN42');
+    await station.receiveMessages(1, 'G0XYZ K1ABC FN42');
 
-    await station.hear(3, 'W9XYZ K1ABC -08');
-    await station.hear(5, 'W9XYZ K1ABC RR73');
+    await station.receiveMessages(3, 'W9XYZ K1ABC -08');
+    await station.receiveMessages(5, 'W9XYZ K1ABC RR73');
 
     expect(station.entries).toMatchObject([{ grid: 'FN42' }]);
   });
@@ -80,7 +80,7 @@ describe('abbreviated steps', () => {
   test('accepts a reply of two callsigns only', async () => {
     const station = await startCallingCq();
 
-    await station.hear(1, 'W9XYZ K1ABC');
+    await station.receiveMessages(1, 'W9XYZ K1ABC');
     await station.advanceToSlot(3);
 
     expect(station.listTransmissions()[1]).toBe('T2 K1ABC W9XYZ -12');
@@ -90,7 +90,7 @@ describe('abbreviated steps', () => {
     const station = await startStation();
     await station.answerCq();
 
-    await station.hear(2, 'W9XYZ K1ABC R-08');
+    await station.receiveMessages(2, 'W9XYZ K1ABC R-08');
     await station.advanceToSlot(4);
 
     expect(station.listTransmissions()[1]).toBe('T3 K1ABC W9XYZ R-12');
@@ -100,7 +100,7 @@ describe('abbreviated steps', () => {
     const station = await startStation();
     await station.answerCq();
 
-    await station.hear(2, 'W9XYZ K1ABC R FN42');
+    await station.receiveMessages(2, 'W9XYZ K1ABC R FN42');
     await station.advanceToSlot(8);
 
     expect(station.listTransmissions().slice(1)).toEqual(['T3 K1ABC W9XYZ RR73']);
@@ -111,7 +111,7 @@ describe('abbreviated steps', () => {
     const station = await startStation();
     await station.answerCq();
 
-    await station.hear(2, 'W9XYZ K1ABC 2B EMA');
+    await station.receiveMessages(2, 'W9XYZ K1ABC 2B EMA');
 
     expect(station.getDecodes()[0].message).toBe('W9XYZ K1ABC 2B EMA');
     expect(station.getQso().state).toBe('Replying');
@@ -122,10 +122,10 @@ describe('repeated steps', () => {
   test('repeats the same R-report as a retry, and logs the latest received report', async () => {
     const station = await startInSentRReport();
 
-    await station.hear(4, { message: 'W9XYZ K1ABC -10', snrDb: -3 });
+    await station.receiveMessages(4, { message: 'W9XYZ K1ABC -10', snrDb: -3 });
     await station.advanceToSlot(6);
     expect(station.getQso().retries).toBe(2);
-    await station.hear(6, 'W9XYZ K1ABC RR73');
+    await station.receiveMessages(6, 'W9XYZ K1ABC RR73');
 
     expect(station.listTransmissions()[2]).toBe('T5 K1ABC W9XYZ R-12');
     expect(station.entries).toMatchObject([{ rstSent: '-12', rstRcvd: '-10' }]);
@@ -134,7 +134,7 @@ describe('repeated steps', () => {
   test('sends a lost RR73 again, ahead of a new caller', async () => {
     const station = await startInSentRr73();
 
-    await station.hear(5, 'W9XYZ G0XYZ IO91', 'W9XYZ K1ABC R-08');
+    await station.receiveMessages(5, 'W9XYZ G0XYZ IO91', 'W9XYZ K1ABC R-08');
     await station.advanceToSlot(9);
 
     expect(station.listTransmissions().slice(3)).toEqual([
@@ -148,7 +148,7 @@ describe('repeated steps', () => {
     const station = await startInSentRr73();
 
     for (let slot = 5; slot <= 19; slot += 2) {
-      await station.hear(slot, 'W9XYZ K1ABC R-08');
+      await station.receiveMessages(slot, 'W9XYZ K1ABC R-08');
     }
 
     const rr73s = station.getTransmissions().filter(({ text }) => text.endsWith('RR73'));
@@ -161,7 +161,7 @@ describe('repeated steps', () => {
     station.qso.setAutoReplyEnabled(isAutoReplyOn);
 
     for (const slot of [4, 6, 8, 10]) {
-      await station.hear(slot, 'W9XYZ K1ABC RR73');
+      await station.receiveMessages(slot, 'W9XYZ K1ABC RR73');
     }
 
     expect(station.listTransmissions().slice(2)).toEqual([
@@ -173,11 +173,11 @@ describe('repeated steps', () => {
 
   test('does not send a lost 73 again once another contact has started', async () => {
     const station = await startInSentRReport();
-    await station.hear(4, 'W9XYZ K1ABC RR73', 'CQ G0XYZ IO91');
+    await station.receiveMessages(4, 'W9XYZ K1ABC RR73', 'CQ G0XYZ IO91');
     await station.advanceToSlot(6);
     station.tap('CQ G0XYZ IO91');
 
-    await station.hear(6, 'W9XYZ K1ABC RR73');
+    await station.receiveMessages(6, 'W9XYZ K1ABC RR73');
     await station.advanceToSlot(8);
 
     expect(station.listTransmissions().slice(3)).toEqual(['T7 G0XYZ W9XYZ EN37']);
@@ -185,7 +185,7 @@ describe('repeated steps', () => {
 
   test('does not send a lost RR73 long after the partner asked for it', async () => {
     const station = await startInSentRr73();
-    await station.hear(5, 'W9XYZ K1ABC R-08');
+    await station.receiveMessages(5, 'W9XYZ K1ABC R-08');
     station.transmit.halt();
 
     await station.advanceToSlot(20);
@@ -195,7 +195,7 @@ describe('repeated steps', () => {
 
   test('a tap on a row of a completed contact repeats the 73 without a second entry', async () => {
     const station = await startInSentRReport();
-    await station.hear(4, 'W9XYZ K1ABC RR73');
+    await station.receiveMessages(4, 'W9XYZ K1ABC RR73');
     await station.advanceToSlot(6);
 
     station.tap('W9XYZ K1ABC -08');
@@ -211,7 +211,7 @@ describe('other stations', () => {
     const station = await startInSentRReport();
     await station.advanceToSlot(4);
     station.transmit.halt();
-    await station.hear(5, 'W9XYZ K1ABC RR73');
+    await station.receiveMessages(5, 'W9XYZ K1ABC RR73');
     station.qso.cancel();
 
     station.tap('W9XYZ K1ABC -08');
@@ -223,9 +223,9 @@ describe('other stations', () => {
     'stays with the partner when a second station calls: %j',
     async messages => {
       const station = await startCallingCq();
-      await station.hear(1, 'W9XYZ K1ABC FN42');
+      await station.receiveMessages(1, 'W9XYZ K1ABC FN42');
 
-      await station.hear(3, ...messages);
+      await station.receiveMessages(3, ...messages);
       await station.advanceToSlot(5);
 
       expect(station.listTransmissions()[2]).toBe('T4 K1ABC W9XYZ RR73');
@@ -237,8 +237,8 @@ describe('other stations', () => {
     const station = await startStation();
     await station.answerCq();
 
-    await station.hear(2, 'G0XYZ K1ABC -05');
-    await station.hear(4, 'G0XYZ K1ABC RR73');
+    await station.receiveMessages(2, 'G0XYZ K1ABC -05');
+    await station.receiveMessages(4, 'G0XYZ K1ABC RR73');
 
     expect(station.getQso()).toMatchObject({
       state: 'Replying',
@@ -253,7 +253,7 @@ describe('other stations', () => {
     const station = await startStation({ isTxEnabled: false });
     await station.answerCq();
 
-    await station.hear(1, 'CQ K1ABC FN42');
+    await station.receiveMessages(1, 'CQ K1ABC FN42');
 
     expect(station.transmit.store.getState().queued.parity).toBe('even');
   });
@@ -261,7 +261,7 @@ describe('other stations', () => {
   test('sends nothing for an answer after Abandoned until it is tapped', async () => {
     const station = await startStation();
     await station.answerCq();
-    await station.hear(14, 'W9XYZ K1ABC -08');
+    await station.receiveMessages(14, 'W9XYZ K1ABC -08');
     expect(station.transmit.store.getState().queued).toBeNull();
 
     station.tap('W9XYZ K1ABC -08');
@@ -272,7 +272,7 @@ describe('other stations', () => {
 
   test('a tap on an RR73 that came after Abandoned logs the report that was sent', async () => {
     const station = await startInSentRReport();
-    await station.hear(18, { message: 'W9XYZ K1ABC RR73', snrDb: 5 });
+    await station.receiveMessages(18, { message: 'W9XYZ K1ABC RR73', snrDb: 5 });
 
     station.tap('W9XYZ K1ABC RR73');
 
@@ -283,8 +283,8 @@ describe('other stations', () => {
     const station = await startStation();
     await station.answerCq('CQ PJ4/K1ABC');
 
-    await station.hear(2, 'G0XYZ RR73; W9XYZ <PJ4/K1ABC> -08');
-    await station.hear(4, 'W9XYZ RR73; PA9XYZ <PJ4/K1ABC> -14');
+    await station.receiveMessages(2, 'G0XYZ RR73; W9XYZ <PJ4/K1ABC> -08');
+    await station.receiveMessages(4, 'W9XYZ RR73; PA9XYZ <PJ4/K1ABC> -14');
     await station.advanceToSlot(6);
 
     expect(station.listTransmissions().slice(1)).toEqual([
@@ -299,7 +299,7 @@ describe('other stations', () => {
     const station = await startStation();
     await station.answerCq();
 
-    await station.hear(2, 'G0XYZ K1ABC RR73', 'W9XYZ K1ABC -08');
+    await station.receiveMessages(2, 'G0XYZ K1ABC RR73', 'W9XYZ K1ABC -08');
 
     expect(station.receive.store.getState().slots[0].decodes).toHaveLength(2);
     expect(station.getQso()).toMatchObject({ state: 'SentRReport', partnerWorkingCall: null });

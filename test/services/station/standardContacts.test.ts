@@ -2,14 +2,14 @@ import { startStation } from '@test/support/startStation';
 
 async function completeAsAnswerer(station) {
   await station.answerCq();
-  await station.hear(2, 'W9XYZ K1ABC -08');
-  await station.hear(4, 'W9XYZ K1ABC RR73');
+  await station.receiveMessages(2, 'W9XYZ K1ABC -08');
+  await station.receiveMessages(4, 'W9XYZ K1ABC RR73');
 }
 
 async function sendRr73AsCaller(station) {
   station.qso.callCq();
-  await station.hear(1, 'W9XYZ K1ABC FN42');
-  await station.hear(3, 'W9XYZ K1ABC R-08');
+  await station.receiveMessages(1, 'W9XYZ K1ABC FN42');
+  await station.receiveMessages(3, 'W9XYZ K1ABC R-08');
 }
 
 function recordStates(station) {
@@ -92,8 +92,8 @@ describe('as the answerer', () => {
     const station = await startStation();
     await station.answerCq();
 
-    await station.hear(8, 'W9XYZ K1ABC -08');
-    await station.hear(10, 'W9XYZ K1ABC RR73');
+    await station.receiveMessages(8, 'W9XYZ K1ABC -08');
+    await station.receiveMessages(10, 'W9XYZ K1ABC RR73');
 
     expect(station.entries[0].qsoDateMs).toBe(station.getSlotStartMs(8));
   });
@@ -107,7 +107,7 @@ describe('as the answerer', () => {
     const station = await startStation();
     station.qso.callCq();
 
-    await station.hear(1, { message: 'W9XYZ K1ABC FN42', snrDb });
+    await station.receiveMessages(1, { message: 'W9XYZ K1ABC FN42', snrDb });
     await station.advanceToSlot(3);
 
     expect(station.listTransmissions()[1]).toBe(`T2 K1ABC W9XYZ ${report}`);
@@ -135,7 +135,7 @@ describe('as the caller', () => {
     const states = recordStates(station);
 
     await sendRr73AsCaller(station);
-    await station.hear(5, 'W9XYZ K1ABC 73');
+    await station.receiveMessages(5, 'W9XYZ K1ABC 73');
 
     expect(station.listTransmissions()).toEqual([
       'T0 CQ W9XYZ EN37',
@@ -164,7 +164,7 @@ describe('as the caller', () => {
     const station = await startStation();
     await sendRr73AsCaller(station);
 
-    await station.hear(5, 'W9XYZ K1ABC 73', { message: 'W9XYZ G0XYZ IO91', snrDb: -3 });
+    await station.receiveMessages(5, 'W9XYZ K1ABC 73', { message: 'W9XYZ G0XYZ IO91', snrDb: -3 });
     await station.advanceToSlot(7);
 
     expect(station.listTransmissions().slice(3)).toEqual(['T6 G0XYZ W9XYZ -03']);
@@ -186,7 +186,7 @@ describe('as the caller', () => {
     const { platform } = station;
     platform.getRandom = () => 0.5;
 
-    await station.hear(1, 'W9XYZ K1ABC FN42', 'W9XYZ K1ABC -08', 'W9XYZ G0XYZ IO91');
+    await station.receiveMessages(1, 'W9XYZ K1ABC FN42', 'W9XYZ K1ABC -08', 'W9XYZ G0XYZ IO91');
 
     expect(station.getQso().partnerCall).toBe('G0XYZ');
   });
@@ -199,7 +199,7 @@ describe('without an answer', () => {
 
     await station.advanceToSlot(12, 10_000);
     expect(station.getQso().state).toBe('Replying');
-    await station.hear(12);
+    await station.receiveMessages(12);
     expect(station.getQso().state).toBe('Abandoned');
     await station.advanceToSlot(18);
 
@@ -212,7 +212,7 @@ describe('without an answer', () => {
     const station = await startStation({ profile: { maxTxCycles: 2 } });
     await station.answerCq();
 
-    await station.hear(4, 'W9XYZ K1ABC -08');
+    await station.receiveMessages(4, 'W9XYZ K1ABC -08');
     await station.advanceToSlot(14);
 
     expect(station.getTransmissions().map(({ slot }) => slot)).toEqual([1, 3, 5, 7]);
@@ -244,8 +244,8 @@ describe('the composer', () => {
   test('logs a contact that is closed by hand after both reports', async () => {
     const station = await startStation();
     await station.answerCq();
-    await station.hear(2, 'W9XYZ K1ABC -08');
-    await station.hear(4);
+    await station.receiveMessages(2, 'W9XYZ K1ABC -08');
+    await station.receiveMessages(4);
 
     station.qso.sendStep('73');
     await station.advanceToSlot(6);

@@ -43,7 +43,7 @@ describe('slot timing', () => {
 describe('a late tap', () => {
   test('starts at once and omits the audio that is already due', async () => {
     const station = await startStation();
-    await station.hear(0, 'CQ K1ABC FN42');
+    await station.receiveMessages(0, 'CQ K1ABC FN42');
     await station.advanceToSlot(1, 3000);
 
     station.tap('CQ K1ABC FN42');
@@ -60,7 +60,7 @@ describe('a late tap', () => {
     ['FT4', 1600, 3],
   ])('in %s at %d ms is answered in slot %d', async (defaultMode, offsetMs, expectedSlot) => {
     const station = await startStation({ profile: { defaultMode } });
-    await station.hear(0, 'CQ K1ABC FN42');
+    await station.receiveMessages(0, 'CQ K1ABC FN42');
     await station.advanceToSlot(1, offsetMs);
 
     station.tap('CQ K1ABC FN42');
@@ -71,7 +71,7 @@ describe('a late tap', () => {
 
   test('on an old third-party row calls its sender, in the parity of the row', async () => {
     const station = await startStation();
-    await station.hear(0, 'G0XYZ K1ABC RR73');
+    await station.receiveMessages(0, 'G0XYZ K1ABC RR73');
     await station.advanceToSlot(4, 1000);
 
     station.tap('G0XYZ K1ABC RR73');
@@ -82,7 +82,7 @@ describe('a late tap', () => {
 
   test("stops a CQ that is on air in the new partner's parity", async () => {
     const station = await startStation();
-    await station.hear(0, 'CQ K1ABC FN42');
+    await station.receiveMessages(0, 'CQ K1ABC FN42');
     station.qso.callCq();
     await station.advanceToSlot(2, 6000);
 
@@ -94,8 +94,8 @@ describe('a late tap', () => {
   test('does not cut short a 73 that is on air', async () => {
     const station = await startStation();
     await station.answerCq();
-    await station.hear(2, 'W9XYZ K1ABC -08');
-    await station.hear(4, 'W9XYZ K1ABC RR73', 'CQ G0XYZ IO91');
+    await station.receiveMessages(2, 'W9XYZ K1ABC -08');
+    await station.receiveMessages(4, 'W9XYZ K1ABC RR73', 'CQ G0XYZ IO91');
     await station.advanceToSlot(5, 2000);
 
     station.tap('CQ G0XYZ IO91');
@@ -139,7 +139,7 @@ describe('a late decode', () => {
   test('never replaces the chosen partner', async () => {
     const station = await startStation();
     station.qso.callCq();
-    await station.hear(1, 'W9XYZ K1ABC FN42');
+    await station.receiveMessages(1, 'W9XYZ K1ABC FN42');
     await station.advanceToSlot(2, 1000);
 
     await station.deliverDecodes(1, ['W9XYZ G0XYZ IO91']);

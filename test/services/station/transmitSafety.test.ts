@@ -5,7 +5,7 @@ import { startStation } from '@test/support/startStation';
 async function startDuringRReport() {
   const station = await startStation();
   await station.answerCq();
-  await station.hear(2, 'W9XYZ K1ABC -08');
+  await station.receiveMessages(2, 'W9XYZ K1ABC -08');
   await station.advanceToSlot(3, 5000);
   return station;
 }
@@ -52,7 +52,7 @@ describe('Halt and TX Enable', () => {
     ['exit', station => station.stop()],
   ])('the contact is logged once when %s prevents the 73', async (_, interrupt) => {
     const station = await startDuringRReport();
-    await station.hear(4, 'W9XYZ K1ABC RR73');
+    await station.receiveMessages(4, 'W9XYZ K1ABC RR73');
 
     interrupt(station);
     await station.advanceToSlot(8);
@@ -127,9 +127,9 @@ describe('the watchdog', () => {
     const station = await startStation({ profile: { watchdogMin: 2 } });
     station.qso.callCq();
 
-    await station.hear(1, 'W9XYZ K1ABC FN42');
-    await station.hear(3, 'W9XYZ K1ABC R-08');
-    await station.hear(5, 'W9XYZ K1ABC 73');
+    await station.receiveMessages(1, 'W9XYZ K1ABC FN42');
+    await station.receiveMessages(3, 'W9XYZ K1ABC R-08');
+    await station.receiveMessages(5, 'W9XYZ K1ABC 73');
     await station.advanceToSlot(8);
 
     expect(station.entries).toHaveLength(1);
