@@ -44,6 +44,8 @@ export function createWebBuildConfig(mode: string): UserConfig {
       extensions: EXTENSIONS,
     },
     optimizeDeps: {
+      // Only the worker imports it; discovering it late would reload the page.
+      include: ['fft.js'],
       rolldownOptions: { moduleTypes, resolve: { extensions: EXTENSIONS }, transform: { define } },
     },
     build: { chunkSizeWarningLimit: 6000, rolldownOptions: { moduleTypes } },
