@@ -77,6 +77,16 @@ export class CandidateDecoder {
     return accepted && this.createDetection(accepted, baseBin);
   }
 
+  /** Looks for a signal so close to `subtracted` that its Costas arrays were subtracted too. */
+  decodeCochannel(subtracted: Detection, priors: SlotPriors): Detection | undefined {
+    const { baseBin, alignment } = subtracted;
+    this.spectrum.extractNarrowBaseband(baseBin, this.baseband);
+    const freqHz = this.spectrum.getFreqHz(baseBin, alignment.freqTones);
+    const context = { priors, freqHz, isTarget: false };
+    const accepted = this.attempts.decodeWithoutCostas(alignment, context);
+    return accepted && this.createDetection(accepted, baseBin);
+  }
+
   /** Looks for an expected station, using the tones that its known bits fix for sync. */
   *decodeTarget(target: SearchTarget, priors: SlotPriors): Steps<Detection | undefined> {
     const { format, spectrum } = this;

@@ -131,6 +131,9 @@ export class SlotDecoder {
       if (pass.searchesPredictions) {
         yield* this.searchTargets(input.predictedTargets);
       }
+      if (pass.isThorough) {
+        yield* this.searchCochannels(index === 0 ? 0 : previousCount);
+      }
       if (canceller.signals.length === previousCount && pass.isThorough) {
         break;
       }
@@ -167,6 +170,18 @@ export class SlotDecoder {
         continue;
       }
       const detection = yield* this.candidateDecoder.decodeTarget(target, this.priors);
+      if (detection) {
+        this.acceptDetection(detection);
+      }
+      yield;
+    }
+  }
+
+  /** Searches at the alignment of each subtracted signal from `firstIndex`, new decodes included. */
+  private *searchCochannels(firstIndex: number): Steps {
+    const { signals } = this.canceller;
+    for (let index = firstIndex; index < signals.length; index++) {
+      const detection = this.candidateDecoder.decodeCochannel(signals[index], this.priors);
       if (detection) {
         this.acceptDetection(detection);
       }

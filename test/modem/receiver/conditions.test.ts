@@ -1,5 +1,6 @@
 import { SeededRandom } from '@dev/band/SeededRandom';
 import { generateSpacedBand } from '@dev/signals/generateBand';
+import { generateMessage } from '@dev/signals/generateMessages';
 import { addSignals, type GeneratedSignal } from '@dev/signals/generateSlot';
 import { addReverberation, clipAudio, dropAudio, skewClock } from '@dev/signals/impairments';
 import { MODE_PARAMETERS, MODES } from '@modem/mode';
@@ -74,6 +75,17 @@ describe.each(MODES)('%s', mode => {
         dtSec: 0.2,
       },
     ];
+
+    expect(decodeMessages(mode, createSlot(mode, signals))).toEqual(getTexts(signals));
+  });
+
+  test('decodes signals 10 dB below fading neighbours with the same frequency and time offset', () => {
+    const random = new SeededRandom(1);
+    const neighbors = createBand(6, 10).map(signal => ({ ...signal, spreadHz: 1 }));
+    const signals = neighbors.flatMap(neighbor => [
+      neighbor,
+      { ...neighbor, text: generateMessage(random), snrDb: 0 },
+    ]);
 
     expect(decodeMessages(mode, createSlot(mode, signals))).toEqual(getTexts(signals));
   });

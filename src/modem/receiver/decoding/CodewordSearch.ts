@@ -1,7 +1,10 @@
 /** Attempts to turn tone likelihoods into an accepted codeword; each is an OSD run and a score. */
 import type { Payload } from '../../coding/bits';
 import type { ChannelTracker } from '../demodulation/ChannelTracker';
-import { computeNoncoherentLikelihoods } from '../demodulation/noncoherent';
+import {
+  computeNoncoherentLikelihoods,
+  computePowerLawLikelihoods,
+} from '../demodulation/noncoherent';
 import type { ToneGrid } from '../demodulation/ToneGrid';
 import type { FrameFormat } from '../frameFormat';
 import { applyTemplate, type CompiledTemplate, type MessagePrior } from '../priors/MessagePrior';
@@ -142,6 +145,12 @@ export class CodewordSearch {
 
   decodeNoncoherently(grid: ToneGrid, context: SignalContext): AcceptedCodeword | undefined {
     computeNoncoherentLikelihoods(grid, this.probabilities);
+    return this.runAttempt({ budget: OSD_BUDGET, iterationCount: 0 }, context);
+  }
+
+  /** For a signal whose Costas arrays give neither its phase nor its level. */
+  decodePowerLaw(grid: ToneGrid, context: SignalContext): AcceptedCodeword | undefined {
+    computePowerLawLikelihoods(grid, this.probabilities);
     return this.runAttempt({ budget: OSD_BUDGET, iterationCount: 0 }, context);
   }
 
