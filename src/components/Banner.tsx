@@ -44,11 +44,17 @@ export function Banner({
 }: BannerProps): ReactElement {
   const colors = useColors();
   const { foreground, tint } = TONE_COLORS[KIND_TONES[kind]];
+  const hasControl = Boolean(action ?? onDismiss);
   useAnnouncement(title);
   return (
     <View style={[styles.banner, { backgroundColor: colors[tint] }, style]}>
       <Icon name={icon} color={foreground} />
-      <View accessible role="alert" aria-live="polite" style={styles.labels}>
+      <View
+        accessible
+        role="alert"
+        aria-live="polite"
+        style={[styles.labels, !hasControl && styles.labelsWithoutControl]}
+      >
         <Text variant="control" isBold maxFontSizeMultiplier={MAX_DETAIL_FONT_SCALE}>
           {title}
         </Text>
@@ -103,6 +109,7 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.xs,
     paddingVertical: SPACING.sm,
   },
+  labelsWithoutControl: { paddingRight: SPACING.sm },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,

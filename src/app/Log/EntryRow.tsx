@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { LogEntry } from '@appTypes/LogEntry';
 import { Badge } from '@components/Badge';
@@ -9,6 +9,7 @@ import { Touchable } from '@components/Touchable';
 import { findCountry } from '@core/country';
 import { createThemedStyles } from '@hooks/useTheme';
 import { RADIUS, SPACING } from '@theme/layout';
+import { MAX_BAR_FONT_SCALE } from '@theme/typography';
 import { formatBand, formatUtcTime } from '@utils/format';
 
 interface EntryRowProps {
@@ -40,6 +41,7 @@ export function EntryRow({
   onPress,
 }: EntryRowProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useWindowDimensions().fontScale > MAX_BAR_FONT_SCALE;
   const band = formatBand(entry.band);
   const time = formatUtcTime(entry.qsoDateMs).slice(0, 5);
   const location = joinParts([findCountry(entry.call)?.name, entry.grid], ' · ');
@@ -77,8 +79,13 @@ export function EntryRow({
             {time}
           </Text>
         </View>
-        <View style={styles.line}>
-          <Text variant="control" color="textSecondary" numberOfLines={1} style={styles.location}>
+        <View style={!hasLargeText && styles.line}>
+          <Text
+            variant="control"
+            color="textSecondary"
+            numberOfLines={1}
+            style={!hasLargeText && styles.location}
+          >
             {location}
           </Text>
           <Text
@@ -86,7 +93,7 @@ export function EntryRow({
             color="textSecondary"
             isTabular
             numberOfLines={1}
-            style={styles.reports}
+            style={!hasLargeText && styles.reports}
           >
             {reports}
           </Text>

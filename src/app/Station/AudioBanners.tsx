@@ -13,7 +13,7 @@ export function DeviceBanner(): ReactElement | null {
   const openSettings = useOpenSettings();
 
   if (missingOutputName) {
-    const fallback = missingInputName ? ' Listening on the microphone.' : '';
+    const fallback = missingInputName ? ' The microphone is the input for now.' : '';
     return (
       <Banner
         kind="warning"
@@ -30,7 +30,7 @@ export function DeviceBanner(): ReactElement | null {
         kind="warning"
         icon="connect"
         title={`${missingInputName} is not connected`}
-        message="Listening on the microphone until it is back."
+        message="The microphone is the input until it is back."
         onDismiss={() => audioRoutes.dismissMissingInput()}
       />
     );

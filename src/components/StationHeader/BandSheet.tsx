@@ -6,6 +6,7 @@ import { STANDARD_DIALS } from '@core/dialFrequency';
 import { useSetting } from '@hooks/useProfile';
 import { useServices } from '@hooks/useServices';
 import { SPACING } from '@theme/layout';
+import { MAX_DETAIL_FONT_SCALE } from '@theme/typography';
 import { formatBand, formatMHz } from '@utils/format';
 
 import { Card } from '../Card';
@@ -45,10 +46,21 @@ export function BandSheet({ isVisible, onClose }: BandSheetProps): ReactElement 
             style={styles.tileTarget}
           >
             <Card isActive={freqHz === dialFreqHz} style={styles.tile}>
-              <Text color={freqHz === dialFreqHz ? 'accent' : 'textPrimary'} isBold>
+              <Text
+                color={freqHz === dialFreqHz ? 'accent' : 'textPrimary'}
+                isBold
+                isCentered
+                maxFontSizeMultiplier={MAX_DETAIL_FONT_SCALE}
+              >
                 {formatBand(findBandName(freqHz) ?? '')}
               </Text>
-              <Text variant="caption" color="textSecondary" isTabular isCentered>
+              <Text
+                variant="caption"
+                color="textSecondary"
+                isTabular
+                isCentered
+                maxFontSizeMultiplier={MAX_DETAIL_FONT_SCALE}
+              >
                 {formatMHz(freqHz)} MHz
               </Text>
             </Card>
