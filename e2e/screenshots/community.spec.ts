@@ -13,7 +13,12 @@ import {
   signIn,
 } from '../community/communityPage';
 import { test } from '../community/devServer';
-import { captureLargeText, captureScreen, captureWithKeyboard } from '../support/captureScreen';
+import {
+  captureLargeText,
+  captureScreen,
+  captureWithKeyboard,
+  enableFontScaleEmulation,
+} from '../support/captureScreen';
 import { openStation, openTab, selectDevOption } from '../support/preview';
 
 const IDENTITY = { callsign: 'PA0ABC', grid: 'JO22' };
@@ -57,6 +62,8 @@ async function openMap(page, stationCount, options = {}) {
   await openTab(page, 'Map');
 }
 
+test.beforeEach(enableFontScaleEmulation);
+
 test('map', async ({ page, serverUrl }) => {
   await reportHearingUs(serverUrl);
   await openMap(page, 40, { server: 'go', serverUrl });
@@ -74,7 +81,7 @@ test('map', async ({ page, serverUrl }) => {
   await getButton(page, 'Go to my station').click();
   await captureScreen(page, 'map');
   await getButton(page, 'Show all stations').click();
-  await captureScreen(page, 'map-world', ['phone']);
+  await captureScreen(page, 'map-world');
   await page.getByRole('button', { name: /List/ }).click();
   await captureScreen(page, 'map-list');
   await getButton(page, 'Close').click();
@@ -82,6 +89,19 @@ test('map', async ({ page, serverUrl }) => {
   await selectDevOption(page, 'network', 'offline');
   await captureScreen(page, 'map-offline');
   await captureLargeText(page, 'map-offline');
+
+  await selectDevOption(page, 'server', 'unreachable');
+  await selectDevOption(page, 'network', 'online');
+  await expect(page.getByText('Reconnecting to Faintwave')).toBeVisible();
+  await captureScreen(page, 'map-reconnecting');
+
+  // The fake server rejects the tokens that the Go server issued, which ends the session.
+  await selectDevOption(page, 'network', 'offline');
+  await selectDevOption(page, 'server', 'accept');
+  await selectDevOption(page, 'network', 'online');
+  await expect(page.getByText('Presence needs your account')).toBeVisible();
+  await captureScreen(page, 'map-signed-out');
+  await captureLargeText(page, 'map-signed-out');
 });
 
 test('empty map', async ({ page }) => {
@@ -111,9 +131,11 @@ test('account', async ({ page }) => {
   await getField(page, 'Code').fill('123456');
   await captureScreen(page, 'account-code');
   await getButton(page, 'Verify').click();
-  await page.getByRole('button', { name: /^Account/ }).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'settings-community', ['phone']);
-  await page.getByRole('button', { name: /^Account/ }).click();
+  const accountRow = page.getByRole('button', { name: /^Account/ });
+  await captureScreen(page, 'settings-community', {
+    afterResize: () => accountRow.scrollIntoViewIfNeeded(),
+  });
+  await accountRow.click();
   await captureScreen(page, 'account');
   await getButton(page, 'Delete account').click();
   await captureScreen(page, 'account-delete');

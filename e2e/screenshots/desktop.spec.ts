@@ -13,7 +13,7 @@ async function pressButton(page, name) {
 
 async function captureText(page, text, name) {
   await expect(page.getByText(text).filter({ visible: true }).last()).toBeVisible();
-  await captureScreen(page, `desktop-${name}`, SIZES);
+  await captureScreen(page, `desktop-${name}`, { sizes: SIZES });
 }
 
 test('desktop', async ({ page }) => {

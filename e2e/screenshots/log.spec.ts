@@ -13,7 +13,12 @@ import {
   reloadLog,
   selectMenuItem,
 } from '../log/logPage';
-import { captureScreen } from '../support/captureScreen';
+import {
+  captureLargeText,
+  captureScreen,
+  captureWithKeyboard,
+  enableFontScaleEmulation,
+} from '../support/captureScreen';
 import { openPreview, openTab, selectDevOption } from '../support/preview';
 
 const STATIONS = [
@@ -40,7 +45,6 @@ const FREQUENCIES = [
 ];
 const MODES = ['FT8', 'FT8', 'FT4', 'FT8', 'FT8'];
 const TODAY_MS = new Date().setUTCHours(0, 0, 0, 0);
-const PHONE_SIZES = ['small', 'phone'];
 
 function createRecord(_, index) {
   const [call, grid] = STATIONS[index % STATIONS.length].split(' ');
@@ -68,6 +72,8 @@ function createRecord(_, index) {
 const RECORDS = Array.from({ length: 1284 }, createRecord);
 const ADIF = `${RECORDS.join('')}${RECORDS[0]}<CALL:5>N0DAY<QSO_DATE:8>20261340<EOR>`;
 
+test.beforeEach(enableFontScaleEmulation);
+
 test('log', async ({ page }) => {
   await openLog(page);
   await expect(page.getByText('No contacts yet.')).toBeVisible();
@@ -75,42 +81,49 @@ test('log', async ({ page }) => {
 
   await chooseFile(page, 'Import ADIF', ADIF);
   await expect(page.getByText('Import finished')).toBeVisible();
-  await captureScreen(page, 'log-import', PHONE_SIZES);
+  await captureScreen(page, 'log-import');
   await clickButton(page, 'Done');
   await captureScreen(page, 'log');
+  await captureLargeText(page, 'log');
 
   await page.getByRole('button', { name: /^Statistics/ }).click();
-  await captureScreen(page, 'log-statistics', PHONE_SIZES);
+  await captureScreen(page, 'log-statistics');
+  await captureLargeText(page, 'log-statistics');
   await page.getByLabel(/back/i).click();
 
-  await page.getByRole('textbox', { name: 'Search the log' }).fill('k1abc 20m');
-  await captureScreen(page, 'log-search', PHONE_SIZES);
+  const searchField = page.getByRole('textbox', { name: 'Search the log' });
+  await captureScreen(page, 'log-search', { afterResize: () => searchField.fill('k1abc 20m') });
+  await captureWithKeyboard(page, 'log-search', searchField);
   await clickButton(page, 'Clear search');
 
   await getEntryRow(page, 'JA1XYZ').first().click();
   await page.getByRole('textbox', { name: 'Time (UTC)' }).fill('25:00');
   await clickButton(page, 'Save');
   await captureScreen(page, 'log-editor');
+  await captureLargeText(page, 'log-editor');
+  await captureWithKeyboard(page, 'log-editor', page.getByRole('textbox', { name: 'Comment' }));
   await page.getByRole('button', { name: /more ADIF fields/ }).click();
-  await page.getByRole('button', { name: 'Delete contact' }).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'log-editor-end', PHONE_SIZES);
+  await captureScreen(page, 'log-editor-end', {
+    afterResize: () =>
+      page.getByRole('button', { name: 'Delete contact' }).scrollIntoViewIfNeeded(),
+  });
   await page.getByLabel(/back/i).click();
   await clickButton(page, 'Discard');
 
   await clickButton(page, 'Log menu');
-  await captureScreen(page, 'log-menu', PHONE_SIZES);
+  await captureScreen(page, 'log-menu');
   await page.getByRole('button', { name: /^Export ADIF/ }).click();
-  await captureScreen(page, 'log-export', PHONE_SIZES);
+  await captureScreen(page, 'log-export');
   await clickButton(page, 'Close');
 
   const backup = await readDownload(page, () => selectMenuItem(page, 'Backup'));
   await chooseFile(page, 'Restore', backup);
   await expect(page.getByText('Restore this backup?')).toBeVisible();
-  await captureScreen(page, 'log-restore', PHONE_SIZES);
+  await captureScreen(page, 'log-restore');
   await clickButton(page, 'Cancel');
 
   await chooseFile(page, 'Restore', ADIF);
-  await captureScreen(page, 'log-restore-refused', PHONE_SIZES);
+  await captureScreen(page, 'log-restore-refused');
 });
 
 test('log import progress', async ({ page }) => {
@@ -146,17 +159,17 @@ test('log failures', async ({ page }) => {
   await expect(page.getByText('The log could not be read').first()).toBeVisible();
   await captureScreen(page, 'log-unreadable');
   await chooseFile(page, 'Restore', backup);
-  await captureScreen(page, 'log-restore-unreadable', PHONE_SIZES);
+  await captureScreen(page, 'log-restore-unreadable');
   await clickButton(page, 'Replace log and settings');
   await expect(page.getByText('Restore failed')).toBeVisible();
-  await captureScreen(page, 'log-restore-failed', PHONE_SIZES);
+  await captureScreen(page, 'log-restore-failed');
   await clickButton(page, 'Done');
 
   await selectDevOption(page, 'storage', 'working');
   await chooseFile(page, 'Restore', backup);
   await clickButton(page, 'Replace log and settings');
   await expect(page.getByText('Backup restored')).toBeVisible();
-  await captureScreen(page, 'log-restored', PHONE_SIZES);
+  await captureScreen(page, 'log-restored');
 
   await page.evaluate(() => {
     const value = { schemaVersion: 1000, replacementCount: 0 };
@@ -164,5 +177,5 @@ test('log failures', async ({ page }) => {
   });
   await reloadLog(page);
   await expect(page.getByText('Update Faintwave to open your log')).toBeVisible();
-  await captureScreen(page, 'log-newer', PHONE_SIZES);
+  await captureScreen(page, 'log-newer');
 });

@@ -1,6 +1,11 @@
 import { test } from '@playwright/test';
 
-import { captureLargeText, captureScreen, captureWithKeyboard } from '../support/captureScreen';
+import {
+  captureLargeText,
+  captureScreen,
+  captureWithKeyboard,
+  enableFontScaleEmulation,
+} from '../support/captureScreen';
 import { openStation, openTab } from '../support/preview';
 
 async function press(page, name) {
@@ -15,10 +20,15 @@ async function goBack(page) {
 }
 
 async function captureEnd(page, name) {
-  await page.mouse.move(195, 400);
-  await page.mouse.wheel(0, 3000);
-  await captureScreen(page, name, ['phone']);
+  await captureScreen(page, name, {
+    afterResize: async () => {
+      await page.mouse.move(page.viewportSize().width / 2, 300);
+      await page.mouse.wheel(0, 3000);
+    },
+  });
 }
+
+test.beforeEach(enableFontScaleEmulation);
 
 test('settings', async ({ page }) => {
   await openStation(page, { permission: 'denied' });

@@ -1,8 +1,15 @@
 import { expect, test } from '@playwright/test';
 
 import { answerStrongCq, enableTransmit, waitForLoggedContact } from '../station/stationPage';
-import { captureLargeText, captureScreen, captureWithKeyboard } from '../support/captureScreen';
+import {
+  captureLargeText,
+  captureScreen,
+  captureWithKeyboard,
+  enableFontScaleEmulation,
+} from '../support/captureScreen';
 import { openPreview, openStation, openTab, selectDevOption } from '../support/preview';
+
+test.beforeEach(enableFontScaleEmulation);
 
 test('onboarding', async ({ page }) => {
   await openPreview(page);

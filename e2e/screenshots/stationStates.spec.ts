@@ -2,7 +2,12 @@ import { expect, test } from '@playwright/test';
 
 import { deliverDecodes, recordModemWorker } from '../station/scriptedDecodes';
 import { enableTransmit } from '../station/stationPage';
-import { captureLargeText, captureScreen, captureWithKeyboard } from '../support/captureScreen';
+import {
+  captureLargeText,
+  captureScreen,
+  captureWithKeyboard,
+  enableFontScaleEmulation,
+} from '../support/captureScreen';
 import { confirmBand, openStation, openTab, selectDevOption } from '../support/preview';
 
 /** So slow that no slot ends during a test. */
@@ -11,6 +16,8 @@ const STOPPED_CLOCK = { speed: '0.01' };
 async function press(page, name) {
   await page.getByRole('button', { name, exact: true }).click();
 }
+
+test.beforeEach(enableFontScaleEmulation);
 
 test('long callsigns', async ({ page }) => {
   await recordModemWorker(page);

@@ -1,7 +1,13 @@
 import { expect, test } from '@playwright/test';
 
-import { captureLargeText, captureScreen } from '../support/captureScreen';
+import {
+  captureLargeText,
+  captureScreen,
+  enableFontScaleEmulation,
+} from '../support/captureScreen';
 import { openStation, openTab } from '../support/preview';
+
+test.beforeEach(enableFontScaleEmulation);
 
 test('waterfall', async ({ page }) => {
   await openStation(page);

@@ -8,16 +8,26 @@ const VIEWPORTS = {
 const KEYBOARD_VIEWPORT = { width: 320, height: 568 - 20 - 216 + 53 };
 const LARGE_FONT_SCALE = 2;
 const LAYOUT_DELAY_MS = 400;
+const RESIZE_DELAY_MS = 150;
 
 async function writeScreenshot(page, fileStem) {
   await page.waitForTimeout(LAYOUT_DELAY_MS);
-  await page.screenshot({ path: `screenshots/${fileStem}.png` });
+  await page.screenshot({ path: `screenshots/${fileStem}.png`, animations: 'disabled' });
 }
 
-/** Writes screenshots/NAME.SIZE.THEME.png for each size and theme, and ends at phone size. */
-export async function captureScreen(page, name, sizes = Object.keys(VIEWPORTS)) {
+/**
+ * Writes screenshots/NAME.SIZE.THEME.png for each size and theme, and ends at phone size.
+ * `afterResize` restores what a new size changes, such as the scroll position.
+ */
+export async function captureScreen(
+  page,
+  name,
+  { sizes = Object.keys(VIEWPORTS), afterResize = async () => {} } = {},
+) {
   for (const size of sizes) {
     await page.setViewportSize(VIEWPORTS[size]);
+    await page.waitForTimeout(RESIZE_DELAY_MS);
+    await afterResize();
     for (const colorScheme of ['dark', 'light']) {
       await page.emulateMedia({ colorScheme });
       await writeScreenshot(page, `${name}.${size}.${colorScheme}`);
@@ -53,15 +63,37 @@ function createFontScaleCss(fontScale) {
   return rules.join('\n');
 }
 
+/**
+ * A `beforeEach` hook for specs that call `captureLargeText`. react-native-web reports a constant
+ * `fontScale` of 1, so this replaces the constant with a global in the served scripts.
+ */
+export async function enableFontScaleEmulation({ page }) {
+  await page.route('**/assets/*.js', async route => {
+    const response = await route.fetch();
+    const script = await response.text();
+    const body = script.replaceAll('fontScale:1,', 'fontScale:globalThis.emulatedFontScale??1,');
+    await route.fulfill({ response, body });
+  });
+}
+
+/** Runs in the page. The resize event makes `useWindowDimensions` report the new `fontScale`. */
+function setWindowFontScale(fontScale) {
+  Object.assign(globalThis, { emulatedFontScale: fontScale });
+  window.visualViewport?.dispatchEvent(new Event('resize'));
+}
+
 /** Writes screenshots/NAME.SIZE.large.png: both phone sizes with text at 200%. */
 export async function captureLargeText(page, name) {
   for (const size of ['small', 'phone']) {
     await page.setViewportSize(VIEWPORTS[size]);
     await page.waitForTimeout(LAYOUT_DELAY_MS);
+    await page.evaluate(setWindowFontScale, LARGE_FONT_SCALE);
+    await page.waitForTimeout(RESIZE_DELAY_MS);
     const content = await page.evaluate(createFontScaleCss, LARGE_FONT_SCALE);
     const styleElement = await page.addStyleTag({ content });
     await writeScreenshot(page, `${name}.${size}.large`);
     await styleElement.evaluate(element => element.remove());
+    await page.evaluate(setWindowFontScale, 1);
   }
 }
 
