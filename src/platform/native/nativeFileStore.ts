@@ -7,7 +7,16 @@ import {
 } from '@react-native-documents/picker';
 import type { DocumentPickerResponse } from '@react-native-documents/picker';
 import { fromByteArray, toByteArray } from 'base64-js';
-import { appendFile, CachesDirectoryPath, read, stat, writeFile } from 'react-native-fs';
+import {
+  appendFile,
+  CachesDirectoryPath,
+  exists,
+  moveFile,
+  read,
+  stat,
+  unlink,
+  writeFile,
+} from 'react-native-fs';
 import Share from 'react-native-share';
 
 import type { FileStore, OutgoingFile, PickedFile } from '@platform/FileStore';
@@ -37,7 +46,13 @@ async function copyToCache(uri: string): Promise<string> {
   if (copy.status === 'error') {
     throw new Error(copy.copyError);
   }
-  return decodeURIComponent(copy.localUri.replace(/^file:\/\//, ''));
+  // The picker never deletes its copies; at one fixed path, each replaces the previous one.
+  const path = `${CachesDirectoryPath}/${LOCAL_COPY_NAME}`;
+  if (await exists(path)) {
+    await unlink(path);
+  }
+  await moveFile(decodeURIComponent(copy.localUri.replace(/^file:\/\//, '')), path);
+  return path;
 }
 
 async function pickFile(): Promise<PickedFile | null> {

@@ -36,6 +36,24 @@ describe('pickFile', () => {
     expect(await file?.readBytes(1, 100)).toEqual(Uint8Array.of(0xf6, 0x72, 0x67));
   });
 
+  test('keeps only the latest copy in the cache', async () => {
+    await nativeFileStore.pickFile();
+    files.set('/app data/Caches/2/import', Buffer.from('second'));
+    jest
+      .mocked(keepLocalCopy)
+      .mockResolvedValue([
+        {
+          status: 'success',
+          sourceUri: SOURCE_URI,
+          localUri: 'file:///app%20data/Caches/2/import',
+        },
+      ]);
+
+    await nativeFileStore.pickFile();
+
+    expect([...files.values()].map(String)).toEqual(['second']);
+  });
+
   test('reads no bytes at the end of the file', async () => {
     const file = await nativeFileStore.pickFile();
 

@@ -29,3 +29,21 @@ export async function writeFile(path: string, content: string, encoding: 'base64
 export async function appendFile(path: string, content: string, encoding: 'base64') {
   files.set(path, Buffer.concat([getFile(path), Buffer.from(content, encoding)]));
 }
+
+export async function exists(path: string) {
+  return files.has(path);
+}
+
+export async function unlink(path: string) {
+  getFile(path);
+  files.delete(path);
+}
+
+/** As on iOS, it fails if `destinationPath` exists. */
+export async function moveFile(sourcePath: string, destinationPath: string) {
+  if (files.has(destinationPath)) {
+    throw new Error(`'${destinationPath}' already exists`);
+  }
+  files.set(destinationPath, getFile(sourcePath));
+  files.delete(sourcePath);
+}
