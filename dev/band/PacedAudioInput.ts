@@ -5,7 +5,7 @@ import type { CancelTimer, Clock } from '@platform/Clock';
 export type RenderChunk = (startMs: number, sampleCount: number) => Float32Array;
 
 const CHUNK_MS = 100;
-/** Chunks rendered in one task while catching up, so that the UI gets its turn. */
+/** Chunks rendered in one task while catching up, before yielding to the event loop. */
 const MAX_CHUNKS_PER_TASK = 5;
 /** Audio older than this, as after a suspended tab, is dropped like an overrun driver buffer. */
 const MAX_BACKLOG_MS = 10_000;
