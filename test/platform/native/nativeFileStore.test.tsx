@@ -39,15 +39,13 @@ describe('pickFile', () => {
   test('keeps only the latest copy in the cache', async () => {
     await nativeFileStore.pickFile();
     files.set('/app data/Caches/2/import', Buffer.from('second'));
-    jest
-      .mocked(keepLocalCopy)
-      .mockResolvedValue([
-        {
-          status: 'success',
-          sourceUri: SOURCE_URI,
-          localUri: 'file:///app%20data/Caches/2/import',
-        },
-      ]);
+    jest.mocked(keepLocalCopy).mockResolvedValue([
+      {
+        status: 'success',
+        sourceUri: SOURCE_URI,
+        localUri: 'file:///app%20data/Caches/2/import',
+      },
+    ]);
 
     await nativeFileStore.pickFile();
 
