@@ -92,7 +92,8 @@ test('log', async ({ page }) => {
   await page.getByLabel(/back/i).click();
 
   const searchField = page.getByRole('textbox', { name: 'Search the log' });
-  await captureScreen(page, 'log-search', { afterResize: () => searchField.fill('k1abc 20m') });
+  await searchField.fill('k1abc 20m');
+  await captureScreen(page, 'log-search');
   await captureWithKeyboard(page, 'log-search', searchField);
   await clickButton(page, 'Clear search');
 

@@ -1,5 +1,5 @@
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, useDeferredValue, useMemo } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button } from '@components/Button';
 import { EmptyState } from '@components/EmptyState';
@@ -18,6 +18,7 @@ import { formatCount } from '@utils/format';
 
 import { EntryList } from './EntryList';
 import { LogMenuButton } from './LogMenu';
+import { useSearchText } from './SearchText';
 import { TotalTiles } from './TotalTiles';
 import { UnreadableLog } from './UnreadableLog';
 import { useEntryCount } from './useEntryCount';
@@ -50,7 +51,8 @@ export function LogPanel({
 }: LogPanelProps): ReactElement {
   const { clock } = usePlatform();
   const { logTransfer } = useServices();
-  const [searchText, setSearchText] = useState('');
+  const isLargeText = useWindowDimensions().fontScale > 1;
+  const [searchText, setSearchText] = useSearchText();
   const query = useDeferredValue(searchText.trim());
   const filter = useMemo(
     () => (query === '' ? NO_FILTER : parseSearch(query, clock.getWallTimeMs())),
@@ -118,7 +120,7 @@ export function LogPanel({
       <UnsavedContactsBanner style={styles.bar} />
       <SearchField
         label="Search the log"
-        placeholder="Callsign, grid, band or date"
+        placeholder={isLargeText ? 'Search' : 'Callsign, grid, band or date'}
         value={searchText}
         onChangeText={setSearchText}
         style={styles.bar}

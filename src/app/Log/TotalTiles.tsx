@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -21,7 +21,10 @@ function getMinTileWidth(value: string, fontScale: number): number {
 
 /** The totals of contacts, countries and grids. With `onPress` they open the statistics. */
 export function TotalTiles({ onPress }: { readonly onPress?: () => void }): ReactElement {
-  const statistics = useStore(useServices().worked.store, state => state.statistics);
+  const { worked } = useServices();
+  const statistics = useStore(worked.store, state => state.statistics);
+  // A list that mounts during an import already has the rows of the stored batches.
+  useEffect(() => worked.publishStatistics(), [worked]);
   const { fontScale } = useWindowDimensions();
   const totals = [
     { name: 'Contacts', count: statistics?.contactCount },

@@ -12,6 +12,7 @@ import { EntryScreen } from './EntryScreen';
 import { LogMenuProvider } from './LogMenu';
 import { LogPanel } from './LogPanel';
 import type { LogParamList, LogScreenProps } from './navigation';
+import { SearchTextProvider } from './SearchText';
 import { StatisticsScreen } from './StatisticsScreen';
 
 const Stack = createNativeStackNavigator<LogParamList>();
@@ -67,7 +68,9 @@ function SplitLayout({ state, navigation, children }: LayoutProps): ReactElement
 function renderLayout(props: LayoutProps): ReactElement {
   return (
     <LogMenuProvider>
-      <SplitLayout {...props} />
+      <SearchTextProvider>
+        <SplitLayout {...props} />
+      </SearchTextProvider>
     </LogMenuProvider>
   );
 }

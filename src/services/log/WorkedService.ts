@@ -60,6 +60,13 @@ export class WorkedService implements Service {
     return this.totals.isNewGrid(grid) ? 'newGrid' : null;
   }
 
+  /** Updates `store` now. It otherwise lags a series of changes, such as an import, until its end. */
+  readonly publishStatistics = (): void => {
+    if (this.totals) {
+      this.store.setState({ statistics: this.totals.getStatistics(), hasFailed: false });
+    }
+  };
+
   /** Exclusive, so that each write is counted either by the scan or by `applyChange`. */
   private readonly loadTotals = (): void => {
     this.database
@@ -83,11 +90,5 @@ export class WorkedService implements Service {
   private readonly applyChange = ({ added, removed }: LogChange): void => {
     removed.forEach(contact => this.totals?.removeContact(contact));
     added.forEach(contact => this.totals?.addContact(contact));
-  };
-
-  private readonly publishStatistics = (): void => {
-    if (this.totals) {
-      this.store.setState({ statistics: this.totals.getStatistics(), hasFailed: false });
-    }
   };
 }

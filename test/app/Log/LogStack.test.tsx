@@ -2,10 +2,34 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { BACKUP_FOOTER, formatBackupEntry, formatBackupHeader } from '@core/backup/backupFormat';
+import { BATCH_SIZE } from '@database/LogRepository';
 import { schema } from '@database/schema';
 import { createTestPlatform } from '@test/support/createTestPlatform';
 import { createEntry, createFields, NOW_MS } from '@test/support/logFixtures';
 import { findEntryRow, renderLog, selectMenuItem } from '@test/support/logScreen';
+
+const INITIAL_WINDOW = Dimensions.get('window');
+
+function setWindow(overrides) {
+  return act(() => Dimensions.set({ window: { ...INITIAL_WINDOW, ...overrides } }));
+}
+
+afterEach(() => setWindow({}));
+
+/** A file whose first read returns `recordCount` records and whose second never completes. */
+function createStalledAdifFile(recordCount) {
+  const records = Array.from(
+    { length: recordCount },
+    (_, index) =>
+      `<CALL:5>K1ABC<BAND:3>20m<MODE:3>FT8<QSO_DATE:8>${2026 - Math.floor(index / 10)}061${index % 10}<TIME_ON:4>1200<EOR>`,
+  );
+  const bytes = new TextEncoder().encode(records.join(''));
+  return {
+    name: 'log.adi',
+    sizeBytes: 1_000_000,
+    readBytes: offset => (offset === 0 ? Promise.resolve(bytes) : new Promise(() => {})),
+  };
+}
 
 function pressButton(user, name) {
   return user.press(screen.getByRole('button', { name }));
@@ -147,18 +171,43 @@ test('asks for an update when a newer release has migrated the database', async 
   expect(await screen.findByText('Update Faintwave to open your log')).toBeOnTheScreen();
 });
 
+test('shortens the search placeholder with large text', async () => {
+  await setWindow({ fontScale: 2 });
+
+  await renderLog();
+
+  expect(screen.getByPlaceholderText('Search')).toBeOnTheScreen();
+});
+
 describe('rotation', () => {
-  const initialWindow = Dimensions.get('window');
-  const setWindowWidth = width =>
-    act(() => Dimensions.set({ window: { ...initialWindow, width } }));
-  afterEach(() => setWindowWidth(initialWindow.width));
+  test('keeps the search when the layout becomes wide', async () => {
+    const { user } = await renderLog([{ call: 'K1ABC' }, { call: 'G4ABC' }]);
+    await user.paste(screen.getByLabelText('Search the log'), 'G4');
+
+    await setWindow({ width: 1180 });
+
+    expect(screen.getByLabelText('Search the log')).toHaveDisplayValue('G4');
+    expect(await screen.findByText('1 contact found')).toBeOnTheScreen();
+  });
+
+  test('counts the rows that it lists during an import into an empty log', async () => {
+    const { user, platform, services } = await renderLog();
+    platform.fileStore.pickedFile = createStalledAdifFile(BATCH_SIZE + 10);
+    await user.press(await screen.findByRole('button', { name: 'Import a log' }));
+    await waitFor(async () => expect(await services.logbook.countEntries()).toBe(BATCH_SIZE));
+
+    await setWindow({ width: 1180 });
+
+    const name = `Statistics: Contacts ${BATCH_SIZE}, Countries 1, Grids 0`;
+    expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+  });
 
   test('keeps the export sheet open when the layout becomes wide', async () => {
     const { user } = await renderLog([{}]);
     await selectMenuItem(user, 'Export ADIF');
     await screen.findByRole('button', { name: 'More scopes with Pro' });
 
-    await setWindowWidth(1180);
+    await setWindow({ width: 1180 });
 
     expect(await screen.findByText('By month')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'More scopes with Pro' })).toBeOnTheScreen();
