@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { useStore } from 'zustand';
 
@@ -19,6 +19,8 @@ import { Text } from '../Text';
 
 const UPDATE_INTERVAL_MS = 250;
 const BAR_HEIGHT = 4;
+/** The window width that fits the longest status on one line, at a font scale of 1. */
+const SINGLE_LINE_MIN_WIDTH = 340;
 const TEXT_PROPS = {
   variant: 'caption',
   numberOfLines: 1,
@@ -43,14 +45,17 @@ export function SlotBar(): ReactElement {
   const mode = useSetting('defaultMode');
   const nowMs = useCorrectedTime(UPDATE_INTERVAL_MS, useIsFocused());
   const activity = useActivity();
+  const { width, fontScale } = useWindowDimensions();
+  // Independent of the label, so that a change of activity never moves the decode rows.
+  const isStacked = width < SINGLE_LINE_MIN_WIDTH * Math.min(fontScale, MAX_BAR_FONT_SCALE);
   const durationMs = getSlotDurationMs(mode);
   const elapsedMs = nowMs - getSlotStartMs(nowMs, mode);
   const remainingSec = Math.ceil((durationMs - elapsedMs) / 1000);
 
   return (
     <View style={styles.container}>
-      <View style={styles.status}>
-        <Text {...TEXT_PROPS} color={activity.color} isBold>
+      <View style={[styles.status, isStacked && styles.stacked]}>
+        <Text {...TEXT_PROPS} color={activity.color} isBold style={isStacked && styles.fullLine}>
           {activity.label} · {PARITY_LABELS[getSlotParity(nowMs, mode)]}
         </Text>
         <Text {...TEXT_PROPS} color="textSecondary" isTabular style={styles.time}>
@@ -82,7 +87,9 @@ export function SlotBar(): ReactElement {
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.xs },
-  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  status: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.sm },
+  stacked: { flexWrap: 'wrap' },
+  fullLine: { width: '100%' },
   time: { flex: 1 },
   countdown: { minWidth: 26, textAlign: 'right' },
 });
