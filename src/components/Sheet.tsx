@@ -87,7 +87,7 @@ const useStyles = createThemedStyles(colors =>
       borderTopRightRadius: RADIUS.sheet,
       borderWidth: 1,
       borderBottomWidth: 0,
-      borderColor: colors.border,
+      borderColor: colors.sheetBorder,
       backgroundColor: colors.background,
     },
     widePanel: { borderRadius: RADIUS.sheet, borderBottomWidth: 1, marginBottom: SPACING.xl },

@@ -13,6 +13,8 @@ export const DARK_COLORS = {
   surface: '#161819',
   surfaceElevated: '#26292B',
   border: '#2C3032',
+  /** The scrim cannot darken black, so this outline needs a contrast of 3 by itself. */
+  sheetBorder: '#687075',
   textPrimary: '#FFFFFF',
   textSecondary: '#A9B1B5',
   accent: '#34D399',
@@ -38,6 +40,7 @@ export const LIGHT_COLORS: Colors = {
   surface: '#F2F4F5',
   surfaceElevated: '#E3E7E9',
   border: '#DDE1E3',
+  sheetBorder: '#DDE1E3',
   textPrimary: '#0B0D0E',
   textSecondary: '#566066',
   accent: '#007053',
