@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 
+import { buyPro } from '../pro/proPage';
 import { deliverDecodes, recordModemWorker } from '../station/scriptedDecodes';
 import { enableTransmit } from '../station/stationPage';
 import {
@@ -61,6 +62,27 @@ test('timing correction, and typing below banners', async ({ page }) => {
   await field.fill('TNX 73!');
   await press(page, 'Send free text');
   await captureWithKeyboard(page, 'station-text', field);
+});
+
+test('stacked banners', async ({ page }) => {
+  await recordModemWorker(page);
+  await openStation(page, { ...STOPPED_CLOCK, time: 'unreachable' });
+  await buyPro(page);
+  await page.getByRole('switch', { name: 'Auto-reply' }).click();
+  await openTab(page, 'Station');
+  const messages = ['K1ABC', 'W2DEF', 'N3GHI', 'K4JKL', 'W5MNO'].map(call => `CQ ${call} FN42`);
+  await deliverDecodes(page, messages, { dtSec: 1.4 });
+  await expect(page.getByText('Your timing is 1.4 s off')).toBeVisible();
+  await captureScreen(page, 'station-banners');
+  await captureLargeText(page, 'station-banners');
+
+  await captureScreen(page, 'station-banners-end', {
+    sizes: ['small'],
+    afterResize: () => press(page, 'More notices below'),
+  });
+  await expect(page.getByRole('button', { name: 'Correct' })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('switch', { name: 'TX Enable' })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('button', { name: 'Halt TX' })).toBeInViewport({ ratio: 1 });
 });
 
 test('no answer, then the watchdog', async ({ page }) => {
