@@ -9,7 +9,7 @@ import { Touchable } from '@components/Touchable';
 import { findCountry } from '@core/country';
 import { LAYER_PRIORITY, type MapStation, sortFarthestFirst } from '@core/map/stations';
 import { MIN_TOUCH_SIZE, SPACING } from '@theme/layout';
-import { formatCount, formatDistance } from '@utils/format';
+import { formatCount, formatDistance, formatInteger } from '@utils/format';
 
 import { LAYER_STYLES } from './layers';
 import { LayerSymbol } from './LayerSymbol';
@@ -49,6 +49,17 @@ function StationRow({ station, onPress }: StationRowProps): ReactElement {
   );
 }
 
+/** The summary card counts only decoded stations. Returns null if `stations` has no others. */
+function formatBreakdown(stations: readonly MapStation[]): string | null {
+  const decodedCount = stations.filter(station => station.decoded).length;
+  const otherCount = stations.length - decodedCount;
+  if (otherCount === 0) {
+    return null;
+  }
+  const others = `${formatInteger(otherCount)} that heard you or ${otherCount === 1 ? 'is' : 'are'} online`;
+  return decodedCount === 0 ? others : `${formatInteger(decodedCount)} decoded, plus ${others}`;
+}
+
 interface StationListSheetProps {
   readonly stations: readonly MapStation[];
   onSelect(station: MapStation): void;
@@ -62,8 +73,14 @@ export function StationListSheet({
 }: StationListSheetProps): ReactElement {
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
   const sorted = useMemo(() => sortFarthestFirst(stations), [stations]);
+  const breakdown = formatBreakdown(stations);
   return (
     <Sheet isVisible title={formatCount(stations.length, 'station')} onClose={onClose}>
+      {breakdown && (
+        <Text variant="control" color="textSecondary">
+          {breakdown}
+        </Text>
+      )}
       <Section>
         {sorted.slice(0, rowCount).map(station => (
           <StationRow key={station.call} station={station} onPress={() => onSelect(station)} />

@@ -26,8 +26,8 @@ async function renderMap({ messages = [], profile = {}, MapView = null } = {}) {
   return { ...app, station };
 }
 
-async function renderMapWithPresence() {
-  const app = await renderMap({ profile: { presenceOn: true } });
+async function renderMapWithPresence(messages = []) {
+  const app = await renderMap({ messages, profile: { presenceOn: true } });
   await act(() => app.services.account.signIn(TEST_CREDENTIALS));
   await app.advance(0);
   return app;
@@ -168,6 +168,15 @@ test('shows who heard us while presence is on', async () => {
 
   expect(screen.getByRole('checkbox', { name: 'Heard me 1' })).toBeChecked();
   expect(screen.getByText('Heard you at −17 dB, 12:00:00 UTC')).toBeOnTheScreen();
+});
+
+test('explains a list that has more stations than the summary counts', async () => {
+  const { user } = await renderMapWithPresence(['CQ K1ABC FN42']);
+
+  await user.press(screen.getByRole('button', { name: /^1 station in 1 grid/ }));
+
+  expect(screen.getByRole('heading', { name: '2 stations' })).toBeOnTheScreen();
+  expect(screen.getByText('1 decoded, plus 1 that heard you or is online')).toBeOnTheScreen();
 });
 
 test('keeps the presence pins with a notice when the server fails', async () => {
