@@ -1,10 +1,12 @@
 import { expect, test } from '@playwright/test';
 
 import {
+  allowDatabaseReads,
   chooseFile,
   clickButton,
   corruptDatabase,
   exportAdif,
+  failDatabaseReads,
   getEntryRow,
   importAdif,
   openLog,
@@ -95,16 +97,32 @@ test('beside the list, the editor asks before another entry replaces its changes
   await expect(page.getByRole('textbox', { name: 'Callsign', exact: true })).toHaveValue('G4ABC');
 });
 
-test('a backup replaces a corrupt database, also after a reload', async ({ page }) => {
-  const backup = await readDownload(page, () => selectMenuItem(page, 'Backup'));
-  await corruptDatabase(page);
+for (const [damage, record] of [
+  ['a corrupt root record', { key: 'loki', value: '{' }],
+  ['no schema version', { key: 'local_storage.chunk.0', value: '[]' }],
+]) {
+  test(`a backup replaces a database with ${damage}, also after a reload`, async ({ page }) => {
+    const backup = await readDownload(page, () => selectMenuItem(page, 'Backup'));
+    await corruptDatabase(page, record);
+    await reloadLog(page);
+    await expect(page.getByText('The log could not be read')).toBeVisible();
+
+    await chooseFile(page, 'Restore', backup);
+    await clickButton(page, 'Replace log and settings');
+    await expect(page.getByText('Backup restored')).toBeVisible();
+    await reloadLog(page);
+
+    await expect(page.getByRole('button', { name: /Contacts 3,/ })).toBeVisible();
+  });
+}
+
+test('a failed read is reported, and a second attempt finds the whole log', async ({ page }) => {
+  await failDatabaseReads(page);
   await reloadLog(page);
   await expect(page.getByText('The log could not be read')).toBeVisible();
 
-  await chooseFile(page, 'Restore', backup);
-  await clickButton(page, 'Replace log and settings');
-  await expect(page.getByText('Backup restored')).toBeVisible();
-  await reloadLog(page);
+  await allowDatabaseReads(page);
+  await clickButton(page, 'Try again');
 
   await expect(page.getByRole('button', { name: /Contacts 3,/ })).toBeVisible();
 });

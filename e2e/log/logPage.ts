@@ -21,19 +21,38 @@ export async function reloadLog(page) {
   await openTab(page, 'Log');
 }
 
-/** Overwrites the root record of LokiJS's IndexedDB database. It takes effect at the next load. */
-export function corruptDatabase(page) {
+/** Overwrites a record of LokiJS's IndexedDB database, by default the root, for the next load. */
+export function corruptDatabase(page, record = { key: 'loki', value: '{' }) {
   return page.evaluate(
-    () =>
+    newRecord =>
       new Promise(resolve => {
         const request = indexedDB.open('faintwave');
         request.onsuccess = () => {
           const transaction = request.result.transaction('LokiIncrementalData', 'readwrite');
-          transaction.objectStore('LokiIncrementalData').put({ key: 'loki', value: '{' });
+          transaction.objectStore('LokiIncrementalData').put(newRecord);
           transaction.oncomplete = () => resolve(null);
         };
       }),
+    record,
   );
+}
+
+/** From the next load, IndexedDB reads end in an error event until `allowDatabaseReads`. */
+export function failDatabaseReads(page) {
+  return page.addInitScript(() => {
+    const { getAll } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.getAll = function abortRead(...args) {
+      const request = getAll.apply(this, args);
+      if (!window.areDatabaseReadsAllowed) {
+        this.transaction.abort();
+      }
+      return request;
+    };
+  });
+}
+
+export function allowDatabaseReads(page) {
+  return page.evaluate(() => void (window.areDatabaseReadsAllowed = true));
 }
 
 export function clickButton(page, name) {
