@@ -7,23 +7,14 @@ import { PTT_STALL_TIMEOUT_MS } from '@desktop/radio/PttGuard';
 
 import { clickButton, importAdif, selectMenuItem } from '../log/logPage';
 import { waitForLoggedContact } from '../station/stationPage';
-import { CHROMIUM_OPTIONS } from '../support/chromium';
+import { createFakeMicrophoneOptions } from '../support/chromium';
 import { openTab } from '../support/preview';
 import { connectRadio, startHttpServer, test } from './desktopApp';
 import { installPartner, setPartnerMessage } from './partner';
 
 const SLOT_WAIT = { timeout: 60_000 };
 
-test.use({
-  launchOptions: {
-    ...CHROMIUM_OPTIONS,
-    args: [
-      ...CHROMIUM_OPTIONS.args,
-      '--use-fake-device-for-media-stream',
-      '--use-fake-ui-for-media-stream',
-    ],
-  },
-});
+test.use({ launchOptions: createFakeMicrophoneOptions() });
 
 test.beforeAll(() => void execSync('npm run desktop:build'));
 

@@ -7,24 +7,14 @@ import { MODE_PARAMETERS, MODEM_SAMPLE_RATE_HZ } from '@modem/mode';
 import { renderSlot } from '@scripts/support/renderSlot';
 import { writeWavFile } from '@scripts/support/wav';
 
-import { CHROMIUM_OPTIONS } from '../support/chromium';
+import { createFakeMicrophoneOptions } from '../support/chromium';
 import { openStation, selectDevOption } from '../support/preview';
 
 const WAV_PATH = path.resolve('test-results/microphone.wav');
 /** The simulated band has no such station. */
 const MESSAGE = 'CQ ZL9QQQ RD47';
 
-test.use({
-  launchOptions: {
-    ...CHROMIUM_OPTIONS,
-    args: [
-      ...CHROMIUM_OPTIONS.args,
-      '--use-fake-device-for-media-stream',
-      '--use-fake-ui-for-media-stream',
-      `--use-file-for-fake-audio-capture=${WAV_PATH}`,
-    ],
-  },
-});
+test.use({ launchOptions: createFakeMicrophoneOptions(WAV_PATH) });
 
 test.beforeAll(() => {
   const samples = renderSlot({ mode: 'FT8', text: MESSAGE, freqHz: 1234 });

@@ -16,3 +16,16 @@ export const CHROMIUM_OPTIONS = {
   executablePath: findChromium(),
   args: ['--disable-quic', '--autoplay-policy=no-user-gesture-required'],
 };
+
+/** Returns launch options with a fake microphone, which loops `wavPath` if one is given. */
+export function createFakeMicrophoneOptions(wavPath?: string) {
+  return {
+    ...CHROMIUM_OPTIONS,
+    args: [
+      ...CHROMIUM_OPTIONS.args,
+      '--use-fake-device-for-media-stream',
+      '--use-fake-ui-for-media-stream',
+      ...(wavPath ? [`--use-file-for-fake-audio-capture=${wavPath}`] : []),
+    ],
+  };
+}
