@@ -2,8 +2,6 @@ import { expect, test } from '@playwright/test';
 
 import { openStation, openTab } from '../support/preview';
 
-const LONG_PRESS_MS = 900;
-
 function getWaterfall(page) {
   return page.getByRole('img', { name: /^Waterfall/ });
 }
@@ -33,7 +31,11 @@ test('a tap sets the transmit frequency, within 200-2900 Hz', async ({ page }) =
 });
 
 test('a long press sets only the receive frequency', async ({ page }) => {
-  await getWaterfall(page).click({ position: await getPosition(page, 2000), delay: LONG_PRESS_MS });
+  await getWaterfall(page).hover({ position: await getPosition(page, 2000) });
+
+  await page.mouse.down();
+  await expect(getWaterfall(page)).toHaveAccessibleName(/Receive 2000 Hz/);
+  await page.mouse.up();
 
   await expect(getWaterfall(page)).toHaveAccessibleName(
     'Waterfall. Receive 2000 Hz, transmit 1500 Hz',
