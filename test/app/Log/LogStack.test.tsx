@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { BACKUP_FOOTER, formatBackupEntry, formatBackupHeader } from '@core/backup/backupFormat';
@@ -31,6 +31,11 @@ function createStalledAdifFile(recordCount) {
   };
 }
 
+/** `user.paste` yields outside `act`, while the count of matches is still arriving. */
+function enterSearchText(text) {
+  fireEvent.changeText(screen.getByLabelText('Search the log'), text);
+}
+
 function pressButton(user, name) {
   return user.press(screen.getByRole('button', { name }));
 }
@@ -58,9 +63,9 @@ test('groups entries by UTC day', async () => {
 });
 
 test('lists only the entries that match the search', async () => {
-  const { user } = await renderLog([{ call: 'K1ABC' }, { call: 'PJ4/K1ABC' }]);
+  await renderLog([{ call: 'K1ABC' }, { call: 'PJ4/K1ABC' }]);
 
-  await user.paste(screen.getByLabelText('Search the log'), '4/k');
+  enterSearchText('4/k');
 
   expect(await screen.findByText('1 contact found')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^K1ABC,/ })).toBeNull();
@@ -181,8 +186,9 @@ test('shortens the search placeholder with large text', async () => {
 
 describe('rotation', () => {
   test('keeps the search when the layout becomes wide', async () => {
-    const { user } = await renderLog([{ call: 'K1ABC' }, { call: 'G4ABC' }]);
-    await user.paste(screen.getByLabelText('Search the log'), 'G4');
+    await renderLog([{ call: 'K1ABC' }, { call: 'G4ABC' }]);
+    enterSearchText('G4');
+    await screen.findByText('1 contact found');
 
     await setWindow({ width: 1180 });
 
