@@ -18,6 +18,13 @@ async function press(page, name) {
   await page.getByRole('button', { name, exact: true }).click();
 }
 
+/** Runs in the page. The next change of a setting then shows the unsaved-settings banner. */
+function failStorageWrites() {
+  Storage.prototype.setItem = () => {
+    throw new Error('The storage is full');
+  };
+}
+
 test.beforeEach(enableFontScaleEmulation);
 
 test('long callsigns', async ({ page }) => {
@@ -68,6 +75,7 @@ test('stacked banners', async ({ page }) => {
   await recordModemWorker(page);
   await openStation(page, { ...STOPPED_CLOCK, time: 'unreachable' });
   await buyPro(page);
+  await page.evaluate(failStorageWrites);
   await page.getByRole('switch', { name: 'Auto-reply' }).click();
   await openTab(page, 'Station');
   const messages = ['K1ABC', 'W2DEF', 'N3GHI', 'K4JKL', 'W5MNO'].map(call => `CQ ${call} FN42`);
@@ -76,7 +84,7 @@ test('stacked banners', async ({ page }) => {
   await captureScreen(page, 'station-banners');
   await captureLargeText(page, 'station-banners');
 
-  await captureScreen(page, 'station-banners-end', {
+  await captureScreen(page, 'station-banners-scrolled', {
     sizes: ['small'],
     afterResize: () => press(page, 'More notices below'),
   });
@@ -110,11 +118,7 @@ test('an unplugged radio and unsaved settings', async ({ page }) => {
   await page.getByRole('button', { name: /^Input/ }).click();
   const deviceOptions = page.getByRole('radio', { name: /^Simulated radio/ });
   await deviceOptions.first().click();
-  await page.evaluate(() => {
-    Storage.prototype.setItem = () => {
-      throw new Error('The storage is full');
-    };
-  });
+  await page.evaluate(failStorageWrites);
   await deviceOptions.last().click();
   await selectDevOption(page, 'audio', 'microphone');
   await expect(page.getByText(/^Not connected. Reconnect/)).toBeVisible();
