@@ -25,6 +25,12 @@ function failStorageWrites() {
   };
 }
 
+async function showTimingBanner(page) {
+  const messages = ['K1ABC', 'W2DEF', 'N3GHI', 'K4JKL', 'W5MNO'].map(call => `CQ ${call} FN42`);
+  await deliverDecodes(page, messages, { dtSec: 1.4 });
+  await expect(page.getByText('Your timing is 1.4 s off')).toBeVisible();
+}
+
 test.beforeEach(enableFontScaleEmulation);
 
 test('long callsigns', async ({ page }) => {
@@ -57,9 +63,7 @@ test('long callsigns', async ({ page }) => {
 test('timing correction, and typing below banners', async ({ page }) => {
   await recordModemWorker(page);
   await openStation(page, { ...STOPPED_CLOCK, time: 'unreachable' });
-  const messages = ['K1ABC', 'W2DEF', 'N3GHI', 'K4JKL', 'W5MNO'].map(call => `CQ ${call} FN42`);
-  await deliverDecodes(page, messages, { dtSec: 1.4 });
-  await expect(page.getByText('Your timing is 1.4 s off')).toBeVisible();
+  await showTimingBanner(page);
   await captureScreen(page, 'station-timing');
   await captureLargeText(page, 'station-timing');
 
@@ -78,9 +82,7 @@ test('stacked banners', async ({ page }) => {
   await page.evaluate(failStorageWrites);
   await page.getByRole('switch', { name: 'Auto-reply' }).click();
   await openTab(page, 'Station');
-  const messages = ['K1ABC', 'W2DEF', 'N3GHI', 'K4JKL', 'W5MNO'].map(call => `CQ ${call} FN42`);
-  await deliverDecodes(page, messages, { dtSec: 1.4 });
-  await expect(page.getByText('Your timing is 1.4 s off')).toBeVisible();
+  await showTimingBanner(page);
   await captureScreen(page, 'station-banners');
   await captureLargeText(page, 'station-banners');
 

@@ -1,5 +1,4 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 
 import { BACKUP_FOOTER, formatBackupEntry, formatBackupHeader } from '@core/backup/backupFormat';
 import { BATCH_SIZE } from '@database/LogRepository';
@@ -7,14 +6,9 @@ import { schema } from '@database/schema';
 import { createTestPlatform } from '@test/support/createTestPlatform';
 import { createEntry, createFields, NOW_MS } from '@test/support/logFixtures';
 import { findEntryRow, renderLog, selectMenuItem } from '@test/support/logScreen';
+import { resetWindow, setWindow } from '@test/support/windowDimensions';
 
-const INITIAL_WINDOW = Dimensions.get('window');
-
-function setWindow(overrides) {
-  return act(() => Dimensions.set({ window: { ...INITIAL_WINDOW, ...overrides } }));
-}
-
-afterEach(() => setWindow({}));
+afterEach(resetWindow);
 
 /** A file whose first read returns `recordCount` records and whose second never completes. */
 function createStalledAdifFile(recordCount) {

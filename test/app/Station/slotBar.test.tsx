@@ -1,11 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
-import { Dimensions, StyleSheet } from 'react-native';
+import { screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 import { renderStation } from '@test/support/renderStation';
+import { resetWindow, setWindow } from '@test/support/windowDimensions';
 
-const INITIAL_WINDOW = Dimensions.get('window');
-
-afterEach(() => act(() => Dimensions.set({ window: INITIAL_WINDOW })));
+afterEach(resetWindow);
 
 test.each([
   ['above', 320, 2],
@@ -13,7 +12,7 @@ test.each([
 ])(
   'shows the activity %s the time at width %d and font scale %d',
   async (position, width, fontScale) => {
-    Dimensions.set({ window: { ...INITIAL_WINDOW, width, fontScale } });
+    await setWindow({ width, fontScale });
 
     await renderStation();
 
